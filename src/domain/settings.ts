@@ -1,0 +1,20 @@
+import type Decimal from "decimal.js";
+
+export const ALLOCATIONS = ["conservative", "balanced", "aggressive"] as const;
+export type Allocation = (typeof ALLOCATIONS)[number];
+
+export const INSIGHT_MODES = ["beginner", "expert"] as const;
+export type InsightMode = (typeof INSIGHT_MODES)[number];
+
+export const DEFAULT_WITHDRAWAL_RATE_PCT = 4;
+
+export interface Settings {
+  /** ISO 4217 code. */
+  readonly currency: string;
+  readonly defaultTargetPct: Decimal;
+  readonly insightMode: InsightMode;
+  readonly allocation: Allocation;
+  readonly withdrawalRatePct: Decimal;
+  /** ISO 8601 timestamp. */
+  readonly createdAt: string;
+}

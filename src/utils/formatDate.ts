@@ -1,0 +1,48 @@
+import { format } from "date-fns/format";
+
+import { formatCount } from "./formatCount";
+import { MONTHS_PER_YEAR, type YearMonth } from "../domain/yearMonth";
+
+const MONTH_NAMES = Array.from({ length: MONTHS_PER_YEAR }, (_, monthIndex) =>
+  format(new Date(2000, monthIndex, 15), "MMMM"),
+);
+
+/** Returns "March" for 3. */
+export function formatMonthName(month: number): string {
+  return MONTH_NAMES[month - 1];
+}
+
+/** Returns "Mar" for 3. */
+export function formatShortMonthName(month: number): string {
+  return formatMonthName(month).slice(0, 3);
+}
+
+/** Returns "March 2039". */
+export function formatMonth({ year, month }: YearMonth): string {
+  return `${formatMonthName(month)} ${year}`;
+}
+
+/** Returns "Mar 2039". */
+export function formatShortMonth({ year, month }: YearMonth): string {
+  return `${formatShortMonthName(month)} ${year}`;
+}
+
+/** Returns "2 December" for an ISO `timestamp`, with the year when it differs from `today`'s. */
+export function formatDay(timestamp: string, today: Date): string {
+  const date = new Date(timestamp);
+  return format(date, date.getFullYear() === today.getFullYear() ? "d MMMM" : "d MMMM yyyy");
+}
+
+/** Returns "Saturday, 9 January". */
+export function formatWeekdayAndDay(date: Date): string {
+  return format(date, "EEEE, d MMMM");
+}
+
+/** Returns "12 yrs 2 mo", "1 yr" or "5 mo". */
+export function formatDuration(monthCount: number): string {
+  const yearCount = Math.floor(monthCount / MONTHS_PER_YEAR);
+  const remainder = monthCount % MONTHS_PER_YEAR;
+  if (yearCount === 0) return `${remainder} mo`;
+  const years = formatCount(yearCount, "yr");
+  return remainder === 0 ? years : `${years} ${remainder} mo`;
+}
