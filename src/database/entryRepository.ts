@@ -1,0 +1,93 @@
+import type { DatabaseConnection } from "./connection";
+import { fromHundredths, toHundredths } from "./hundredths";
+import { insertRows } from "./insertRows";
+import type { EntryInput, SpendEntry } from "../domain/month";
+
+const RECENT_ENTRY_COUNT = 200;
+
+export interface EntryRecord {
+  amountHundredths: number;
+  label: string | null;
+  createdAt: string;
+}
+
+interface EntryRow {
+  id: number;
+  amount_hundredths: number;
+  label: string | null;
+  created_at: string;
+}
+
+/** Returns the entries of a month whose id is above `afterEntryId`, in ascending id order. */
+export async function selectEntries(
+  connection: DatabaseConnection,
+  monthId: number,
+  afterEntryId: number = 0,
+): Promise<SpendEntry[]> {
+  const rows = await connection.getAllAsync<EntryRow>(
+    `SELECT id, amount_hundredths, label, created_at FROM spend_entry
+     WHERE month_id = ? AND id > ? ORDER BY id`,
+    [monthId, afterEntryId],
+  );
+  return rows.map((row) => ({
+    id: row.id,
+    amount: fromHundredths(row.amount_hundredths),
+    label: row.label,
+    createdAt: row.created_at,
+  }));
+}
+
+/** Returns the distinct labels of the latest entries, the most used first. */
+export async function selectRecentLabels(connection: DatabaseConnection): Promise<string[]> {
+  const rows = await connection.getAllAsync<{ label: string }>(
+    `SELECT label FROM (SELECT id, label FROM spend_entry ORDER BY id DESC LIMIT ?)
+     WHERE label IS NOT NULL GROUP BY label ORDER BY count(*) DESC, max(id) DESC`,
+    [RECENT_ENTRY_COUNT],
+  );
+  return rows.map((row) => row.label);
+}
+
+export async function insertEntryRecords(
+  connection: DatabaseConnection,
+  monthId: number,
+  records: readonly EntryRecord[],
+): Promise<void> {
+  await insertRows(
+    connection,
+    "spend_entry",
+    ["month_id", "amount_hundredths", "label", "created_at"],
+    records.map((record) => [monthId, record.amountHundredths, record.label, record.createdAt]),
+  );
+}
+
+export async function insertEntries(
+  connection: DatabaseConnection,
+  monthId: number,
+  inputs: readonly EntryInput[],
+  createdAt: string,
+): Promise<void> {
+  await insertEntryRecords(
+    connection,
+    monthId,
+    inputs.map(({ amount, label }) => ({
+      amountHundredths: toHundredths(amount),
+      label,
+      createdAt,
+    })),
+  );
+}
+
+export async function updateEntry(
+  connection: DatabaseConnection,
+  entryId: number,
+  { amount, label }: EntryInput,
+): Promise<void> {
+  await connection.runAsync(
+    "UPDATE spend_entry SET amount_hundredths = ?, label = ? WHERE id = ?",
+    [toHundredths(amount), label, entryId],
+  );
+}
+
+export async function deleteEntry(connection: DatabaseConnection, entryId: number): Promise<void> {
+  await connection.runAsync("DELETE FROM spend_entry WHERE id = ?", [entryId]);
+}
