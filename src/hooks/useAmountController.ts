@@ -1,0 +1,59 @@
+import type Decimal from "decimal.js";
+import { type Control, type FieldValues, type Path, useController } from "react-hook-form";
+
+import type { ValidationMessage } from "../domain/validation";
+import { useNumberFormatter } from "../formatting/FormatterProvider";
+import { parseAmount } from "../utils/parseAmount";
+
+interface AmountControllerOptions<Values extends FieldValues> {
+  control: Control<Values>;
+  /** A field whose value is the typed text. */
+  name: Path<Values>;
+  emptyMessage: string;
+  validateAmount(amount: Decimal): ValidationMessage;
+}
+
+export interface AmountController {
+  readonly text: string;
+  /** The value of `text`, or null while it is empty or invalid. */
+  readonly amount: Decimal | null;
+  readonly errorMessage: string | undefined;
+  setText(text: string): void;
+  /** Returns what `amount` would be for `text`. */
+  readAmount(text: string): Decimal | null;
+}
+
+/** Registers a typed amount or percentage with a react-hook-form form. */
+export function useAmountController<Values extends FieldValues>({
+  control,
+  name,
+  emptyMessage,
+  validateAmount,
+}: AmountControllerOptions<Values>): AmountController {
+  const { decimalSeparator } = useNumberFormatter();
+
+  function validateText(text: string): ValidationMessage {
+    if (text.trim() === "") return emptyMessage;
+    const amount = parseAmount(text, decimalSeparator);
+    return amount
+      ? validateAmount(amount)
+      : `Enter a number with up to two decimals, like 12${decimalSeparator}50.`;
+  }
+
+  function readAmount(text: string): Decimal | null {
+    return validateText(text) === null ? parseAmount(text, decimalSeparator) : null;
+  }
+
+  const { field, fieldState } = useController({
+    control,
+    name,
+    rules: { validate: (text: string) => validateText(text) ?? true },
+  });
+  return {
+    text: field.value,
+    amount: readAmount(field.value),
+    errorMessage: fieldState.error?.message,
+    setText: field.onChange,
+    readAmount,
+  };
+}

@@ -1,0 +1,11 @@
+import { createContext } from "react";
+
+import type { Services } from "./services";
+import { useRequiredContext } from "../hooks/useRequiredContext";
+
+export const ServicesContext = createContext<Services | null>(null);
+ServicesContext.displayName = "ServicesContext";
+
+export function useServices(): Services {
+  return useRequiredContext(ServicesContext);
+}

@@ -1,0 +1,31 @@
+import type { FileService } from "./files";
+import type { PurchaseService } from "./purchases";
+import type { DatabaseConnection } from "../database/connection";
+
+export interface Clock {
+  getNow(): Date;
+}
+
+export interface DeviceLocale {
+  /** BCP 47 tag for formatting amounts. */
+  readonly languageTag: string;
+  readonly decimalSeparator: string;
+  readonly currencyCode: string | null;
+}
+
+export interface HapticsService {
+  notifySuccess(): void;
+  notifySelection(): void;
+}
+
+/** Everything that the app needs from the device. An entry point passes it to `App`. */
+export interface Services {
+  openDatabase(): Promise<DatabaseConnection>;
+  getLocale(): DeviceLocale;
+  hideSplashScreen(): void;
+  readonly clock: Clock;
+  readonly haptics: HapticsService;
+  readonly files: FileService;
+  /** Null where Pro cannot be sold. */
+  readonly purchases: PurchaseService | null;
+}

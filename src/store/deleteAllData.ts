@@ -1,0 +1,16 @@
+import { loadStoredState } from "./loadStoredState";
+import type { Store } from "./openStore";
+import { insertDefaultPreferences } from "../database/preferencesRepository";
+import { ALL_TABLES, recreateTables } from "../database/recreateTables";
+
+/** Returns the app to its first launch. The commit is last, so any earlier failure can be retried. */
+export async function deleteAllData(store: Store): Promise<void> {
+  await store.services.files.clearCache();
+  await store.commit(async (connection) => {
+    await recreateTables(connection, ALL_TABLES);
+    await insertDefaultPreferences(connection);
+    return loadStoredState(connection);
+  });
+  // secure_delete has already zeroed the freed pages; VACUUM only returns them to the file system.
+  await store.runQuery((connection) => connection.execAsync("VACUUM"));
+}
