@@ -1,0 +1,78 @@
+import type { ReactElement, ReactNode } from "react";
+import { ScrollView, View } from "react-native";
+import Animated, { useAnimatedStyle } from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { Banner } from "./Banner";
+import { Button, type ButtonProps } from "./Button";
+import { ButtonRow } from "./ButtonRow";
+import type { IconName } from "./Icon";
+import { IconTile } from "./IconTile";
+import { ModalLayer } from "./ModalLayer";
+import { Text } from "./Text";
+import { useAnimatedNumber } from "../../hooks/useAnimatedNumber";
+import type { ColorName } from "../../theme/palettes";
+import { useTheme } from "../../theme/ThemeProvider";
+
+const ENTRY_SCALE = 0.94;
+
+interface DialogProps {
+  icon: IconName;
+  iconColor?: ColorName;
+  title: string;
+  message: string;
+  confirmButton: ButtonProps;
+  cancelLabel?: string;
+  onCancel(): void;
+  errorMessage?: string | null;
+  children?: ReactNode;
+}
+
+/** A confirmation, open while it is mounted. */
+export function Dialog({
+  icon,
+  iconColor,
+  title,
+  message,
+  confirmButton,
+  cancelLabel = "Cancel",
+  onCancel,
+  errorMessage,
+  children,
+}: DialogProps): ReactElement {
+  const { tw } = useTheme();
+  const insets = useSafeAreaInsets();
+  const scale = useAnimatedNumber(1, ENTRY_SCALE);
+  const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
+  return (
+    <ModalLayer label={title} onClose={onCancel}>
+      <Animated.View
+        style={[
+          tw`m-auto max-h-[96%] w-[90%] max-w-100 shrink rounded-sheet border border-inputBorder bg-surface`,
+          scaleStyle,
+        ]}
+      >
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={tw`gap-3 px-4 pt-5`}>
+          <View style={tw`items-center gap-2`}>
+            <IconTile icon={icon} color={iconColor} size="large" />
+            <Text role="heading" variant="title" style={tw`mt-1 text-center`}>
+              {title}
+            </Text>
+            <Text color="secondary" style={tw`text-center`}>
+              {message}
+            </Text>
+          </View>
+          {children}
+        </ScrollView>
+        <View style={tw`gap-2 p-4`}>
+          {errorMessage != null && <Banner variant="error" message={errorMessage} />}
+          <ButtonRow>
+            <Button variant="neutral" label={cancelLabel} onPress={onCancel} />
+            <Button {...confirmButton} />
+          </ButtonRow>
+        </View>
+      </Animated.View>
+      <View style={{ height: insets.bottom }} />
+    </ModalLayer>
+  );
+}

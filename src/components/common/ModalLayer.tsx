@@ -1,0 +1,58 @@
+import type { ReactElement, ReactNode } from "react";
+import { KeyboardAvoidingView, Modal, Pressable, View } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import Animated, { useAnimatedStyle } from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { useAnimatedNumber } from "../../hooks/useAnimatedNumber";
+import { useTheme } from "../../theme/ThemeProvider";
+
+interface ModalLayerProps {
+  /** For screen readers. */
+  label: string;
+  /** Called for Android Back, a tap on the scrim and VoiceOver's escape gesture. */
+  onClose(): void;
+  onShow?(): void;
+  children: ReactNode;
+}
+
+/**
+ * The app's only native modal: a scrim that avoids the keyboard. It is open while it is mounted.
+ * iOS presents one modal at a time, so never mount two, or swap one for another in one render.
+ */
+export function ModalLayer({ label, onClose, onShow, children }: ModalLayerProps): ReactElement {
+  const { tw } = useTheme();
+  const insets = useSafeAreaInsets();
+  const opacity = useAnimatedNumber(1, 0);
+  const scrimStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      onRequestClose={onClose}
+      onShow={onShow}
+    >
+      {/* On Android a modal is a separate window, outside the app's gesture root. */}
+      <GestureHandlerRootView style={tw`flex-1`}>
+        <Animated.View style={[tw`absolute inset-0 bg-slate-950/70`, scrimStyle]} />
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={-insets.bottom}
+          style={tw`flex-1`}
+        >
+          <View onAccessibilityEscape={onClose} style={[tw`flex-1`, { paddingTop: insets.top }]}>
+            <Pressable
+              accessible={false}
+              tabIndex={-1}
+              onPress={onClose}
+              style={tw`absolute inset-0`}
+            />
+            {children}
+          </View>
+        </KeyboardAvoidingView>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
