@@ -2,7 +2,12 @@ import { notificationAsync, NotificationFeedbackType, selectionAsync } from "exp
 
 import type { HapticsService } from "../services";
 
+/** Haptic feedback is optional, so its failure is not an error. */
+function ignoreRejection(feedback: Promise<void>): void {
+  feedback.catch(() => undefined);
+}
+
 export const deviceHaptics: HapticsService = {
-  notifySuccess: () => void notificationAsync(NotificationFeedbackType.Success),
-  notifySelection: () => void selectionAsync(),
+  notifySuccess: () => ignoreRejection(notificationAsync(NotificationFeedbackType.Success)),
+  notifySelection: () => ignoreRejection(selectionAsync()),
 };
