@@ -1,0 +1,52 @@
+import type Decimal from "decimal.js";
+
+import { ZERO } from "../domain/money";
+import { normalizeNumberText } from "../utils/normalizeNumberText";
+import { type DecimalSeparator, parseGroupedNumber } from "../utils/parseGroupedNumber";
+
+export type Direction = "debit" | "credit";
+
+/** The value under each decimal separator; null where the text is malformed under it. */
+export type AmountCandidates = Readonly<Record<DecimalSeparator, Decimal | null>>;
+
+const MAX_AMOUNT_LENGTH = 64;
+const NO_CANDIDATES: AmountCandidates = { ".": null, ",": null };
+/** No letter may be adjacent, because "IDR" and "CRC" are currencies. */
+const DIRECTION_MARKER = /^(?:cr|dr)(?![a-z])|([^a-z])(?:cr|dr)\.?$/i;
+const PARENTHESES = /^([^\d()]*)\(([^\d()]*\d[^()]*)\)([^\d()]*)$/;
+const TRAILING_SIGN = /^([^-+]+)([-+])$/;
+const ACCOUNTING_ZERO = /^(?:--?|\u2014)$/;
+/** "12,-" and "12.-" are whole amounts, not negative ones. */
+const DASH_FRACTION = /(\d)[.,]--?$/;
+
+/** Returns the direction that a leading or trailing "CR" or "DR" states, or null. */
+export function findDirectionMarker(cell: string): Direction | null {
+  const marker = DIRECTION_MARKER.exec(cell)?.[0];
+  if (marker === undefined) return null;
+  return /cr/i.test(marker) ? "credit" : "debit";
+}
+
+function normalizeAmountText(cell: string): string {
+  const unmarkedText = cell.replace(DIRECTION_MARKER, "$1");
+  if (PARENTHESES.test(unmarkedText)) {
+    return `-${normalizeNumberText(unmarkedText.replace(PARENTHESES, "$1$2$3"))}`;
+  }
+  const text = normalizeNumberText(unmarkedText).replace(DASH_FRACTION, "$1");
+  const match = TRAILING_SIGN.exec(text);
+  return match ? normalizeNumberText(`${match[2]}${match[1]}`) : text;
+}
+
+/** Parses an unrounded amount. A "CR" or "DR" marker is accepted and does not affect the sign. */
+export function parseCsvAmount(cell: string): AmountCandidates {
+  if (cell === "" || cell.length > MAX_AMOUNT_LENGTH) return NO_CANDIDATES;
+  const text = normalizeAmountText(cell);
+  if (ACCOUNTING_ZERO.test(text)) return { ".": ZERO, ",": ZERO };
+
+  const pointValue = parseGroupedNumber(text, ".");
+  return { ".": pointValue, ",": /[.,]/.test(text) ? parseGroupedNumber(text, ",") : pointValue };
+}
+
+export function isAmount(cell: string): boolean {
+  const candidates = parseCsvAmount(cell);
+  return candidates["."] !== null || candidates[","] !== null;
+}

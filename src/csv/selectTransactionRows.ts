@@ -1,0 +1,75 @@
+import type { ColumnMapping, SkippedRow } from "./csvResult";
+import { countFilledCells, getCell, hasDigit, isSummaryRow } from "./csvRow";
+import { findBestColumns, rankHeaders } from "./matchHeaders";
+import { getRequiredIndex } from "./parseCsv";
+import { type DateCandidates, findAnyDate, NO_DATE, parseCsvDate } from "./parseCsvDate";
+import type { CsvTable } from "./readCsvTable";
+import type { DatedRow } from "./readDateColumn";
+import type { TransactionRole } from "./transactionSchema";
+
+export interface TransactionRow extends DatedRow {
+  /** The label cell, followed by those of the row's continuation rows. */
+  readonly labelParts: string[];
+}
+
+const STATUS_HEADERS = rankHeaders("status, transaction status", "state");
+const CANCELLED_STATUS = /^(?:declined|denied|rejected|failed|reverted|cancell?ed|void|voided)$/i;
+const PENDING_DATE = /^(?:pending|processing|uncleared)\b/i;
+const BALANCE_LABEL =
+  /^(?:(?:opening|closing|starting|beginning|ending|previous) balance|balance (?:brought|carried) forward)\b/i;
+
+/** Refuses "Mar 25" and "03/25", which in a statement are more often a day without a year. */
+function parseTransactionDate(cell: string): DateCandidates {
+  const candidates = parseCsvDate(cell);
+  return findAnyDate(candidates)?.day === null && !/\d{4}/.test(cell) ? NO_DATE : candidates;
+}
+
+/** Returns null for a transaction, and for a row whose date must be reported as unreadable. */
+function findSkipReason(
+  row: DatedRow,
+  mapping: ColumnMapping<TransactionRole>,
+  statusIndex: number | undefined,
+): string | null {
+  if (CANCELLED_STATUS.test(getCell(row, statusIndex))) return "Declined or cancelled";
+  if (BALANCE_LABEL.test(getCell(row, mapping.label))) return "Total or balance";
+
+  const amountText =
+    getCell(row, mapping.amount) + getCell(row, mapping.debit) + getCell(row, mapping.credit);
+  if (findAnyDate(row.dateCandidates)) return amountText === "" ? "No amount" : null;
+
+  const dateCell = getCell(row, row.dateIndex);
+  if (!hasDigit(amountText)) return "Heading or note";
+  if (PENDING_DATE.test(dateCell)) return "Still pending";
+  if (isSummaryRow(row, row.dateIndex)) return "Total or balance";
+  return dateCell === "" ? "No date" : null;
+}
+
+/** Separates the transactions from the other rows, and joins continuation rows to their labels. */
+export function selectTransactionRows(
+  table: CsvTable,
+  mapping: ColumnMapping<TransactionRole>,
+): { rows: TransactionRow[]; skippedRows: SkippedRow[] } {
+  const dateIndex = getRequiredIndex(mapping, "date");
+  const statusIndex = findBestColumns(table.headerKeys, STATUS_HEADERS).at(0);
+  const rows: TransactionRow[] = [];
+  const skippedRows: SkippedRow[] = [];
+
+  for (const csvRow of table.rows) {
+    const { rowNumber, cells } = csvRow;
+    const label = getCell(csvRow, mapping.label);
+    const dateCell = getCell(csvRow, dateIndex);
+    const previous = rows.at(-1);
+    const isAdjacent = previous && previous.rowNumber + previous.labelParts.length === rowNumber;
+    if (isAdjacent && dateCell === "" && label !== "" && countFilledCells(cells) === 1) {
+      previous.labelParts.push(label);
+      continue;
+    }
+
+    const dateCandidates = parseTransactionDate(dateCell);
+    const row = { rowNumber, cells, dateIndex, dateCandidates, labelParts: [label] };
+    const reason = findSkipReason(row, mapping, statusIndex);
+    if (reason === null) rows.push(row);
+    else skippedRows.push({ rowNumber, reason });
+  }
+  return { rows, skippedRows };
+}
