@@ -77,6 +77,19 @@ export async function insertEntries(
   );
 }
 
+/** Inserts a deleted entry under its old id, which restores its position. */
+export async function reinsertEntry(
+  connection: DatabaseConnection,
+  monthId: number,
+  { id, amount, label, createdAt }: SpendEntry,
+): Promise<void> {
+  await connection.runAsync(
+    `INSERT INTO spend_entry (id, month_id, amount_hundredths, label, created_at)
+     VALUES (?, ?, ?, ?, ?)`,
+    [id, monthId, toHundredths(amount), label, createdAt],
+  );
+}
+
 export async function updateEntry(
   connection: DatabaseConnection,
   entryId: number,

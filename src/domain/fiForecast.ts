@@ -8,6 +8,7 @@ import type { Allocation, Settings } from "./settings";
 import {
   addMonths,
   countMonthsBetween,
+  getLocalMonth,
   isMonthAfter,
   MONTHS_PER_YEAR,
   type YearMonth,
@@ -117,8 +118,10 @@ export function hasFiDatePassed(forecast: FiForecast, currentMonth: YearMonth): 
   return forecast.status === "projected" && isMonthAfter(currentMonth, forecast.fiMonth);
 }
 
-export function isSnapshotStale(snapshot: NetWorthSnapshot, currentMonth: YearMonth): boolean {
-  return (
-    countMonthsBetween(getSnapshotMonth(snapshot), currentMonth) > MAX_SNAPSHOT_AGE_MONTH_COUNT
-  );
+/** Returns whether `snapshot` is over three months old, to the day. */
+export function isSnapshotStale(snapshot: NetWorthSnapshot, today: Date): boolean {
+  const monthCount = countMonthsBetween(getSnapshotMonth(snapshot), getLocalMonth(today));
+  return monthCount === MAX_SNAPSHOT_AGE_MONTH_COUNT
+    ? today.getDate() > new Date(snapshot.recordedAt).getDate()
+    : monthCount > MAX_SNAPSHOT_AGE_MONTH_COUNT;
 }

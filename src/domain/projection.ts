@@ -1,15 +1,9 @@
 import Decimal from "decimal.js";
 
-import type { Allocation } from "./settings";
+import { type Allocation, REAL_RETURN_PCT } from "./settings";
 import { MONTHS_PER_YEAR } from "./yearMonth";
 
 export const MAX_FORECAST_MONTH_COUNT = 600;
-
-export const REAL_RETURN_PCT: Record<Allocation, number> = {
-  conservative: 3,
-  balanced: 5,
-  aggressive: 7,
-};
 
 export interface ProjectionInput {
   readonly netWorth: Decimal;

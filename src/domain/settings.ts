@@ -3,6 +3,20 @@ import type Decimal from "decimal.js";
 export const ALLOCATIONS = ["conservative", "balanced", "aggressive"] as const;
 export type Allocation = (typeof ALLOCATIONS)[number];
 
+/** Yearly return after inflation. */
+export const REAL_RETURN_PCT: Record<Allocation, number> = {
+  conservative: 3,
+  balanced: 5,
+  aggressive: 7,
+};
+
+/** The rest is in bonds. Used only for the historical figures. */
+export const STOCK_SHARE_PCT: Record<Allocation, number> = {
+  conservative: 20,
+  balanced: 50,
+  aggressive: 100,
+};
+
 export const INSIGHT_MODES = ["beginner", "expert"] as const;
 export type InsightMode = (typeof INSIGHT_MODES)[number];
 

@@ -14,6 +14,10 @@ import { isMonthAfter, type YearMonth } from "./yearMonth";
 /** A message for the user, or null when the value is valid. */
 export type ValidationMessage = string | null;
 
+export const TARGET_RANGE_MESSAGE = `Choose a target from 0% to ${MAX_TARGET_PCT}%.`;
+export const ZERO_INCOME_MESSAGE =
+  "Enter your take-home income. Earned nothing? Enter 1, so this month's spending still counts.";
+
 /** A rule violation. Its `message` is written for the user. */
 export class ValidationError extends Error {}
 
@@ -33,14 +37,12 @@ export function validateDraftIncome(income: Decimal, currency: string): Validati
 }
 
 export function validateIncome(income: Decimal, currency: string): ValidationMessage {
-  return income.isZero()
-    ? "Enter your take-home income. Earned nothing? Enter 1, so this month's spending still counts."
-    : validateDraftIncome(income, currency);
+  return income.isZero() ? ZERO_INCOME_MESSAGE : validateDraftIncome(income, currency);
 }
 
 export function validateTargetPct(targetPct: Decimal): ValidationMessage {
   return targetPct.lessThan(0) || targetPct.greaterThan(MAX_TARGET_PCT)
-    ? `Choose a target from 0% to ${MAX_TARGET_PCT}%.`
+    ? TARGET_RANGE_MESSAGE
     : null;
 }
 

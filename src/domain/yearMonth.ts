@@ -5,6 +5,7 @@ export interface YearMonth {
 }
 
 export const MONTHS_PER_YEAR = 12;
+export const CALENDAR_MONTHS = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12];
 
 /** Returns the number of months since January of year 0. */
 export function getMonthOrdinal({ year, month }: YearMonth): number {

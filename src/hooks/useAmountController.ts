@@ -17,6 +17,9 @@ export interface AmountController {
   readonly text: string;
   /** The value of `text`, or null while it is empty or invalid. */
   readonly amount: Decimal | null;
+  /** Why `amount` is null, whether or not the user has typed yet. */
+  readonly validationMessage: ValidationMessage;
+  /** `validationMessage` once the user has typed or submitted. */
   readonly errorMessage: string | undefined;
   setText(text: string): void;
   /** Returns what `amount` would be for `text`. */
@@ -52,6 +55,7 @@ export function useAmountController<Values extends FieldValues>({
   return {
     text: field.value,
     amount: readAmount(field.value),
+    validationMessage: validateText(field.value),
     errorMessage: fieldState.error?.message,
     setText: field.onChange,
     readAmount,

@@ -2,7 +2,15 @@ import { useCallback, useRef, useState } from "react";
 
 import { ValidationError } from "../domain/validation";
 
-export const SAVE_ERROR_MESSAGE = "Could not save, try again";
+const SAVE_ERROR_MESSAGE = "Could not save, try again";
+
+/** A `ValidationError` has its own message for the user; any other error gets `failureMessage`. */
+export function getErrorMessage(
+  error: unknown,
+  failureMessage: string = SAVE_ERROR_MESSAGE,
+): string {
+  return error instanceof ValidationError ? error.message : failureMessage;
+}
 
 export interface AsyncAction {
   readonly isPending: boolean;
@@ -13,8 +21,7 @@ export interface AsyncAction {
   clearError(): void;
 }
 
-/** A `ValidationError` reports its own message; any other failure reports `failureMessage`. */
-export function useAsyncAction(failureMessage: string = SAVE_ERROR_MESSAGE): AsyncAction {
+export function useAsyncAction(failureMessage?: string): AsyncAction {
   const [isPending, setIsPending] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   // The second tap of a double tap can arrive before `isPending` has rendered.
@@ -30,7 +37,7 @@ export function useAsyncAction(failureMessage: string = SAVE_ERROR_MESSAGE): Asy
       try {
         await task();
       } catch (error) {
-        setErrorMessage(error instanceof ValidationError ? error.message : failureMessage);
+        setErrorMessage(getErrorMessage(error, failureMessage));
       }
       isPendingRef.current = false;
       setIsPending(false);

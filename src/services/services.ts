@@ -1,5 +1,7 @@
+import type { AppLockService } from "./appLock";
 import type { FileService } from "./files";
 import type { PurchaseService } from "./purchases";
+import type { ReminderService } from "./reminders";
 import type { DatabaseConnection } from "../database/connection";
 
 export interface Clock {
@@ -23,9 +25,12 @@ export interface Services {
   openDatabase(): Promise<DatabaseConnection>;
   getLocale(): DeviceLocale;
   hideSplashScreen(): void;
+  readonly appVersion: string;
   readonly clock: Clock;
   readonly haptics: HapticsService;
   readonly files: FileService;
+  readonly appLock: AppLockService;
+  readonly reminders: ReminderService;
   /** Null where Pro cannot be sold. */
   readonly purchases: PurchaseService | null;
 }

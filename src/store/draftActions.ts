@@ -15,6 +15,8 @@ import {
 } from "../domain/validation";
 import { isMonthAfter, type YearMonth } from "../domain/yearMonth";
 
+export type DraftFields = Pick<MonthTotals, "income" | "targetPct">;
+
 /** Creates the draft of the next month to close, unless one exists or it has not started. */
 export function openDraft(store: Store): Promise<void> {
   return store.commit(async (connection, state) => {
@@ -37,13 +39,10 @@ export function setFirstMonth(store: Store, firstMonth: YearMonth): Promise<void
   });
 }
 
-export function saveDraftFields(
-  store: Store,
-  fields: Partial<Pick<MonthTotals, "income" | "targetPct">>,
-): Promise<void> {
+export function saveDraftFields(store: Store, fields: DraftFields): Promise<void> {
   return store.commit(async (connection, state) => {
-    if (fields.income) assertValid(validateDraftIncome(fields.income, getSettings(state).currency));
-    if (fields.targetPct) assertValid(validateTargetPct(fields.targetPct));
+    assertValid(validateDraftIncome(fields.income, getSettings(state).currency));
+    assertValid(validateTargetPct(fields.targetPct));
     const draft = { ...getDraft(state), ...fields };
     await updateMonth(connection, draft.id, draft);
     return { draft };

@@ -3,6 +3,7 @@ import { getDraft, getSettings } from "./selectors";
 import {
   deleteEntry,
   insertEntries,
+  reinsertEntry,
   selectEntries,
   selectRecentLabels,
   updateEntry,
@@ -59,6 +60,17 @@ export function removeEntry(store: Store, entryId: number): Promise<void> {
         draft.entries.filter(({ id }) => id !== entryId),
       ),
     };
+  });
+}
+
+/** Undoes `removeEntry`. The schema refuses it once a newer entry has taken `entry.id`. */
+export function restoreEntry(store: Store, entry: SpendEntry): Promise<void> {
+  return store.commit(async (connection, state) => {
+    const draft = getDraft(state);
+    assertValid(validateEntryCount(draft.entries.length + 1));
+    await reinsertEntry(connection, draft.id, entry);
+    const entries = [...draft.entries, entry].sort((first, second) => first.id - second.id);
+    return { draft: replaceEntries(draft, entries) };
   });
 }
 

@@ -1,3 +1,4 @@
+import { StatusBar } from "expo-status-bar";
 import { createContext, type ReactElement, type ReactNode, useMemo } from "react";
 import { useColorScheme } from "react-native";
 import { create as createTailwind, type TailwindFn } from "twrnc";
@@ -33,7 +34,12 @@ export function ThemeProvider({ appearance, children }: ThemeProviderProps): Rea
   const systemScheme = useColorScheme() === "light" ? "light" : "dark";
   const colorScheme = appearance === "system" ? systemScheme : appearance;
   const theme = useMemo(() => createTheme(colorScheme), [colorScheme]);
-  return <ActiveThemeContext value={theme}>{children}</ActiveThemeContext>;
+  return (
+    <ActiveThemeContext value={theme}>
+      <StatusBar style={colorScheme === "dark" ? "light" : "dark"} />
+      {children}
+    </ActiveThemeContext>
+  );
 }
 
 export function useTheme(): Theme {

@@ -1,11 +1,9 @@
 import { format } from "date-fns/format";
 
 import { formatCount } from "./formatCount";
-import { MONTHS_PER_YEAR, type YearMonth } from "../domain/yearMonth";
+import { CALENDAR_MONTHS, MONTHS_PER_YEAR, type YearMonth } from "../domain/yearMonth";
 
-const MONTH_NAMES = Array.from({ length: MONTHS_PER_YEAR }, (_, monthIndex) =>
-  format(new Date(2000, monthIndex, 15), "MMMM"),
-);
+const MONTH_NAMES = CALENDAR_MONTHS.map((month) => format(new Date(2000, month - 1, 15), "MMMM"));
 
 /** Returns "March" for 3. */
 export function formatMonthName(month: number): string {

@@ -1,4 +1,5 @@
 import type { LockWarning } from "../domain/lockWarnings";
+import type { EntryInput } from "../domain/month";
 import type { Allocation, InsightMode } from "../domain/settings";
 
 export const ALLOCATION_LABELS: Record<Allocation, string> = {
@@ -21,3 +22,14 @@ export const LOCK_WARNING_LABELS: Record<LockWarning, string> = {
   highSpending: "Spending is over three times your usual.",
   lowSpending: "Spending is under a third of your usual.",
 };
+
+export const FIRST_LOCK_NOTE =
+  "Your history starts here: earlier months cannot be added afterwards.";
+
+export function getEntryTitle({ label }: EntryInput): string {
+  return label ?? "No label";
+}
+
+export function getSpendingTitle(entryCount: number): string {
+  return entryCount === 0 ? "Spending" : `Spending · ${entryCount}`;
+}

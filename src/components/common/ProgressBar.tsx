@@ -1,9 +1,10 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import Animated, { clamp, useAnimatedStyle } from "react-native-reanimated";
+import Animated, { useAnimatedStyle } from "react-native-reanimated";
 
 import { useAnimatedNumber } from "../../hooks/useAnimatedNumber";
 import { useTheme } from "../../theme/ThemeProvider";
+import { clamp } from "../../utils/clamp";
 
 const VARIANTS = {
   standard: { track: "bg-raised", fill: "bg-accent" },

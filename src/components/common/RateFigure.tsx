@@ -1,6 +1,6 @@
 import type Decimal from "decimal.js";
 import type { ReactElement } from "react";
-import Animated, { clamp, useAnimatedStyle } from "react-native-reanimated";
+import Animated, { useAnimatedStyle } from "react-native-reanimated";
 
 import { Text } from "./Text";
 import { CARD_INSET_WIDTH, useFittedFontSize } from "./useFittedFontSize";
@@ -9,6 +9,7 @@ import { useNumberFormatter } from "../../formatting/FormatterProvider";
 import { useAnimatedNumber } from "../../hooks/useAnimatedNumber";
 import { useTheme } from "../../theme/ThemeProvider";
 import { TYPE_SCALE } from "../../theme/typography";
+import { clamp } from "../../utils/clamp";
 
 const PERCENT_SIGN_SCALE = 0.52;
 const MAX_SLIDE_OFFSET = 10;

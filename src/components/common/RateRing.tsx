@@ -1,10 +1,11 @@
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
-import Animated, { clamp, useAnimatedProps } from "react-native-reanimated";
+import Animated, { useAnimatedProps } from "react-native-reanimated";
 import Svg, { Circle, G, Line } from "react-native-svg";
 
 import { useAnimatedNumber } from "../../hooks/useAnimatedNumber";
 import { useTheme } from "../../theme/ThemeProvider";
+import { clamp } from "../../utils/clamp";
 
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 

@@ -28,7 +28,7 @@ export function useContentStyle(footer: ReactNode): StyleProp<ViewStyle> {
   return [tw`w-full max-w-160 grow self-center px-4 pt-3.5`, { paddingBottom }];
 }
 
-/** The fixed parts of a screen. Screens use it through `Screen` or `ListScreen`. */
+/** The fixed parts of a screen. `Screen` and `ListScreen` add the scrolling content. */
 export function ScreenFrame({
   header,
   footer,

@@ -1,24 +1,28 @@
 import { hide as hideSplashScreen, preventAutoHideAsync } from "expo-splash-screen";
-import { openDatabaseAsync } from "expo-sqlite";
 
+import { deviceAppLock } from "./deviceAppLock";
+import { openDeviceDatabase } from "./deviceDatabase";
+import { deviceReminders } from "./deviceReminders";
 import type { Services } from "../services";
 import { deviceFiles } from "./deviceFiles";
 import { deviceHaptics } from "./deviceHaptics";
 import { getDeviceLocale } from "./deviceLocale";
 import { createDevicePurchases } from "./devicePurchases";
-
-const DATABASE_NAME = "keeprate.db";
+import appConfig from "../../../app.json";
 
 /** Call it before the first render: it holds the splash screen until `hideSplashScreen`. */
 export function createDeviceServices(): Services {
   void preventAutoHideAsync();
   return {
-    openDatabase: () => openDatabaseAsync(DATABASE_NAME),
+    openDatabase: openDeviceDatabase,
     getLocale: getDeviceLocale,
     hideSplashScreen,
+    appVersion: appConfig.expo.version,
     clock: { getNow: () => new Date() },
     haptics: deviceHaptics,
     files: deviceFiles,
+    appLock: deviceAppLock,
+    reminders: deviceReminders,
     purchases: createDevicePurchases(),
   };
 }

@@ -1,0 +1,92 @@
+import { type ReactElement, useMemo } from "react";
+
+import {
+  Card,
+  EmptyState,
+  Header,
+  ListScreen,
+  Pill,
+  SectionHeader,
+  StatStrip,
+  Text,
+} from "../../components/common";
+import { useAmountFormatter } from "../../formatting/FormatterProvider";
+import type { RouteProps } from "../../navigation/routes";
+import { getLockedMonth } from "../../store/selectors";
+import { useStoreState } from "../../store/StoreContext";
+import { getSignColor } from "../../theme/getSignColor";
+import { useTheme } from "../../theme/ThemeProvider";
+import { formatDay, formatMonth } from "../../utils/formatDate";
+import { getSpendingTitle } from "../../utils/labels";
+import { EntriesLoadStatus } from "../shared/EntriesLoadStatus";
+import { LockedMonthHero } from "../shared/LockedMonthHero";
+import { useMonthEntries } from "../shared/useMonthEntries";
+import { EntryShareRow } from "./components/EntryShareRow";
+import { MonthPager } from "./components/MonthPager";
+
+export function MonthDetailScreen({ navigation, route }: RouteProps<"MonthDetail">): ReactElement {
+  const { tw } = useTheme();
+  const { formatSignedAmount } = useAmountFormatter();
+  const month = useStoreState((state) => getLockedMonth(state, route.params));
+  const today = useStoreState((state) => state.today);
+  const entries = useMonthEntries(month.id);
+  const largestFirst = useMemo(
+    () =>
+      entries.status === "loaded"
+        ? [...entries.value].sort((first, second) => second.amount.comparedTo(first.amount))
+        : [],
+    [entries],
+  );
+
+  return (
+    <ListScreen
+      header={
+        <Header
+          title={formatMonth(month)}
+          subtitle={`Locked on ${formatDay(month.lockedAt, today)}`}
+          accessory={<Pill color="muted" icon="lock-closed" label="Locked" />}
+        />
+      }
+      footer={<MonthPager yearMonth={route.params} onChange={navigation.setParams} />}
+      items={largestFirst}
+      getKey={({ id }) => id}
+      renderRow={(entry) => <EntryShareRow entry={entry} totalSpent={month.spent} />}
+      trailingContent={
+        month.spent.isZero() ? (
+          <Card>
+            <EmptyState
+              icon="receipt-outline"
+              iconColor="blue"
+              title="No spending"
+              message="This month was locked without any entries."
+            />
+          </Card>
+        ) : (
+          <EntriesLoadStatus entries={entries} />
+        )
+      }
+    >
+      <LockedMonthHero label="Savings rate" month={month} />
+      <Card style={tw`gap-2`}>
+        <StatStrip
+          stats={[
+            {
+              label: "Flex delta",
+              value: formatSignedAmount(month.flexDelta),
+              color: getSignColor(month.flexDelta),
+            },
+            {
+              label: "Flex Fund after this month",
+              value: formatSignedAmount(month.flexFund),
+              color: getSignColor(month.flexFund),
+            },
+          ]}
+        />
+        <Text variant="caption" color="muted">
+          What you saved above or below target, and its running total.
+        </Text>
+      </Card>
+      <SectionHeader title={getSpendingTitle(largestFirst.length)} />
+    </ListScreen>
+  );
+}

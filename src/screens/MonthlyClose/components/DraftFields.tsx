@@ -1,0 +1,77 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import { AmountField, Chip, FieldMessage, NumberField } from "../../../components/common";
+import { CARD_INSET_WIDTH } from "../../../components/common/useFittedFontSize";
+import type { LockedMonth } from "../../../domain/month";
+import { useAmountFormatter, useNumberFormatter } from "../../../formatting/FormatterProvider";
+import { useTheme } from "../../../theme/ThemeProvider";
+import { formatAmountInput } from "../../../utils/formatAmountInput";
+import { formatMonthName } from "../../../utils/formatDate";
+import type { DraftForm } from "../hooks/useDraftForm";
+
+const TARGET_BASE_WIDTH = 68;
+const TARGET_CHARACTER_WIDTH = 19;
+const FIELD_GAP = 12;
+
+interface DraftFieldsProps {
+  form: DraftForm;
+  lastMonth: LockedMonth | undefined;
+  hasEntries: boolean;
+}
+
+export function DraftFields({ form, lastMonth, hasEntries }: DraftFieldsProps): ReactElement {
+  const { tw } = useTheme();
+  const { formatAmount } = useAmountFormatter();
+  const { decimalSeparator } = useNumberFormatter();
+  const { income, target } = form;
+  const targetWidth = TARGET_BASE_WIDTH + TARGET_CHARACTER_WIDTH * (target.text.length > 2 ? 4 : 2);
+  // On an untouched draft the missing income is a hint, not yet an error.
+  const isUntouched = income.text === "" && income.errorMessage === undefined && !hasEntries;
+  const incomeMessage = income.validationMessage ?? undefined;
+  const incomeError = isUntouched ? undefined : incomeMessage;
+
+  return (
+    <View style={tw`gap-1.5`}>
+      <View style={[tw`flex-row`, { gap: FIELD_GAP }]}>
+        <View style={tw`flex-1`}>
+          <AmountField
+            variant="figure"
+            label="Take-home income"
+            text={income.text}
+            amount={income.amount}
+            hint={income.amount ? undefined : "After tax"}
+            isInvalid={incomeError !== undefined}
+            insetWidth={CARD_INSET_WIDTH + FIELD_GAP + targetWidth}
+            onChangeText={form.changeIncome}
+            onFocusChange={form.updateFallback}
+          />
+        </View>
+        <View style={{ width: targetWidth }}>
+          <NumberField
+            variant="figure"
+            label="Target"
+            suffix="%"
+            hint="to save"
+            text={target.text}
+            isInvalid={target.errorMessage !== undefined}
+            onChangeText={form.changeTarget}
+            onFocusChange={form.updateFallback}
+          />
+        </View>
+      </View>
+      <FieldMessage errorMessage={incomeError} hint={incomeMessage} />
+      <FieldMessage errorMessage={target.errorMessage} />
+      {lastMonth && !income.amount && (
+        <View style={tw`items-start`}>
+          <Chip
+            variant="tinted"
+            icon="repeat"
+            label={`Same as ${formatMonthName(lastMonth.month)}: ${formatAmount(lastMonth.income)}`}
+            onPress={() => form.changeIncome(formatAmountInput(lastMonth.income, decimalSeparator))}
+          />
+        </View>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,73 @@
+import type { ReactElement } from "react";
+
+import { Banner, Dialog, ListGroup, ListRow } from "../../../components/common";
+import { findLockWarnings } from "../../../domain/lockWarnings";
+import type { DraftMonth } from "../../../domain/month";
+import { calculateFlexDelta, calculateRatePct, isNegativeRate } from "../../../domain/monthFigures";
+import {
+  useNumberFormatter,
+  useUnmaskedAmountFormatter,
+} from "../../../formatting/FormatterProvider";
+import { useAsyncAction } from "../../../hooks/useAsyncAction";
+import { useStackNavigation } from "../../../navigation/routes";
+import { useServices } from "../../../services/ServicesContext";
+import { lockDraft } from "../../../store/draftActions";
+import { useStore, useStoreState } from "../../../store/StoreContext";
+import { getSignColor } from "../../../theme/getSignColor";
+import { formatMonth } from "../../../utils/formatDate";
+import { FIRST_LOCK_NOTE, LOCK_WARNING_LABELS } from "../../../utils/labels";
+
+interface LockDialogProps {
+  draft: DraftMonth;
+  onCancel(): void;
+}
+
+export function LockDialog({ draft, onCancel }: LockDialogProps): ReactElement {
+  const store = useStore();
+  const navigation = useStackNavigation();
+  const { haptics } = useServices();
+  const lockedMonths = useStoreState((state) => state.lockedMonths);
+  const currentMonth = useStoreState((state) => state.currentMonth);
+  const { formatAmount, formatSignedAmount } = useUnmaskedAmountFormatter();
+  const { formatPercent } = useNumberFormatter();
+  const { errorMessage, runAction } = useAsyncAction();
+  const ratePct = calculateRatePct(draft);
+  const flexDelta = calculateFlexDelta(draft);
+
+  async function lockMonth(): Promise<void> {
+    await lockDraft(store);
+    haptics.notifySuccess();
+    navigation.popToTop();
+  }
+
+  return (
+    <Dialog
+      icon="lock-closed"
+      title={`Lock ${formatMonth(draft)}?`}
+      message="Locked months cannot be edited."
+      cancelLabel="Keep editing"
+      confirmButton={{ label: "Lock", onPress: () => runAction(lockMonth) }}
+      errorMessage={errorMessage}
+      onCancel={onCancel}
+    >
+      {findLockWarnings(draft, lockedMonths, currentMonth).map((warning) => (
+        <Banner key={warning} variant="warning" message={LOCK_WARNING_LABELS[warning]} />
+      ))}
+      <ListGroup>
+        <ListRow title="Income" value={formatAmount(draft.income)} />
+        <ListRow title="Spent" value={formatAmount(draft.spent)} />
+        <ListRow
+          title="Savings rate"
+          value={formatPercent(ratePct)}
+          valueColor={isNegativeRate(ratePct) ? "negative" : "text"}
+        />
+        <ListRow
+          title="Flex delta"
+          value={formatSignedAmount(flexDelta)}
+          valueColor={getSignColor(flexDelta)}
+        />
+      </ListGroup>
+      {lockedMonths.length === 0 && <Banner variant="info" message={FIRST_LOCK_NOTE} />}
+    </Dialog>
+  );
+}

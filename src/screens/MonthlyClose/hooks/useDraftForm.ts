@@ -1,0 +1,91 @@
+import { useRef, useState } from "react";
+import { useForm } from "react-hook-form";
+
+import { ZERO } from "../../../domain/money";
+import type { DraftMonth, MonthTotals } from "../../../domain/month";
+import { validateIncome, ZERO_INCOME_MESSAGE } from "../../../domain/validation";
+import { useNumberFormatter } from "../../../formatting/FormatterProvider";
+import { type AmountController, useAmountController } from "../../../hooks/useAmountController";
+import { getErrorMessage } from "../../../hooks/useAsyncAction";
+import { type DraftFields, saveDraftFields } from "../../../store/draftActions";
+import { getSettings } from "../../../store/selectors";
+import { useStore, useStoreState } from "../../../store/StoreContext";
+import { formatAmountInput } from "../../../utils/formatAmountInput";
+import { parseAmount } from "../../../utils/parseAmount";
+import { useTargetForm } from "../../shared/useTargetForm";
+
+export interface DraftForm {
+  readonly income: AmountController;
+  readonly target: AmountController;
+  /** The typed values, or null while either is invalid. Its income is above 0. */
+  readonly totals: MonthTotals | null;
+  readonly saveErrorMessage: string | null;
+  changeIncome(text: string): void;
+  changeTarget(text: string): void;
+  /** Call it when a field gains or loses focus. */
+  updateFallback(): void;
+  /** Returns whether the write succeeded. */
+  saveFields(): Promise<boolean>;
+}
+
+/** The draft's income and target. Every keystroke is saved, so nothing depends on blur or unmount. */
+export function useDraftForm(draft: DraftMonth): DraftForm {
+  const store = useStore();
+  const { currency } = useStoreState(getSettings);
+  const { decimalSeparator } = useNumberFormatter();
+  const [saveErrorMessage, setSaveErrorMessage] = useState<string | null>(null);
+  const { control } = useForm({
+    mode: "onChange",
+    defaultValues: {
+      income: draft.income.isZero() ? "" : formatAmountInput(draft.income, decimalSeparator),
+    },
+  });
+  const income = useAmountController({
+    control,
+    name: "income",
+    emptyMessage: ZERO_INCOME_MESSAGE,
+    validateAmount: (amount) => validateIncome(amount, currency),
+  });
+  const target = useTargetForm(draft.targetPct);
+  // Stored for invalid text. Otherwise "20000000" would leave its valid prefix 2000000 in the draft.
+  const fallbackRef = useRef<DraftFields>(draft);
+
+  function readFields(incomeText: string, targetText: string): DraftFields {
+    const isIncomeZero = parseAmount(incomeText.trim() || "0", decimalSeparator)?.isZero();
+    return {
+      income: isIncomeZero ? ZERO : (income.readAmount(incomeText) ?? fallbackRef.current.income),
+      targetPct: target.readAmount(targetText) ?? fallbackRef.current.targetPct,
+    };
+  }
+
+  async function saveTexts(incomeText: string, targetText: string): Promise<boolean> {
+    try {
+      await saveDraftFields(store, readFields(incomeText, targetText));
+      setSaveErrorMessage(null);
+      return true;
+    } catch (error) {
+      setSaveErrorMessage(getErrorMessage(error));
+      return false;
+    }
+  }
+
+  return {
+    income,
+    target,
+    totals: income.amount &&
+      target.amount && { income: income.amount, targetPct: target.amount, spent: draft.spent },
+    saveErrorMessage,
+    changeIncome(text) {
+      income.setText(text);
+      void saveTexts(text, target.text);
+    },
+    changeTarget(text) {
+      target.setText(text);
+      void saveTexts(income.text, text);
+    },
+    updateFallback() {
+      fallbackRef.current = readFields(income.text, target.text);
+    },
+    saveFields: () => saveTexts(income.text, target.text),
+  };
+}

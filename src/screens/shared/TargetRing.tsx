@@ -1,0 +1,29 @@
+import type Decimal from "decimal.js";
+import type { ReactElement } from "react";
+
+import { RateRing, Text } from "../../components/common";
+import { useNumberFormatter } from "../../formatting/FormatterProvider";
+
+export const TARGET_RING_SIZE = 100;
+
+/** The text inside the ring cannot grow past this scale without touching it. */
+const MAX_FONT_SCALE = 1.2;
+
+interface TargetRingProps {
+  ratePct: Decimal;
+  targetPct: Decimal;
+}
+
+export function TargetRing({ ratePct, targetPct }: TargetRingProps): ReactElement {
+  const { formatPercent } = useNumberFormatter();
+  return (
+    <RateRing size={TARGET_RING_SIZE} ratePct={ratePct.toNumber()} targetPct={targetPct.toNumber()}>
+      <Text variant="caption" color="heroMuted" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        Target
+      </Text>
+      <Text variant="value" color="heroText" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        {formatPercent(targetPct)}
+      </Text>
+    </RateRing>
+  );
+}
