@@ -1,6 +1,7 @@
 import { codes as listCurrencyCodes } from "currency-codes";
 
 const NORMALIZED_NUMBER = /^-?[\d.,]+$/;
+const NON_ASCII_CHARACTER = /[\u0080-\uFFFF]/;
 /** Full-width, Arabic-Indic and Eastern Arabic-Indic digits. The low 4 bits are the value. */
 const NON_ASCII_DIGIT = /[\uFF10-\uFF19\u0660-\u0669\u06F0-\u06F9]/g;
 const DIRECTION_MARK = /[\u200E\u200F\u061C\u202A-\u202E\u2066-\u2069]/g;
@@ -25,7 +26,18 @@ const CURRENCY_SIGN = [
 /** These end in an abbreviation point that is not a decimal separator: "Rs.50" is 50. */
 const ABBREVIATED_SIGN = "(?:kr|Kr|Fr|Rp|Rs|лв|руб|грн)\\.";
 const LEADING_CURRENCY = new RegExp(`^([-+]?) *(?:${ABBREVIATED_SIGN}|${CURRENCY_SIGN}) *`);
-const TRAILING_CURRENCY = new RegExp(`(?:${ABBREVIATED_SIGN}|${CURRENCY_SIGN})$`);
+/** The lookahead avoids trying every sign at each digit. */
+const TRAILING_CURRENCY = new RegExp(`(?![-\\d.,])(?:${ABBREVIATED_SIGN}|${CURRENCY_SIGN})$`);
+
+function convertToAscii(text: string): string {
+  if (!NON_ASCII_CHARACTER.test(text)) return text;
+  return text
+    .replace(DIRECTION_MARK, "")
+    .replace(NON_ASCII_DIGIT, (digit) => String(digit.charCodeAt(0) & 0xf))
+    .replace(MINUS_SIGN, "-")
+    .replace(POINT, ".")
+    .replace(COMMA, ",");
+}
 
 /**
  * Rewrites a number as people type or paste it into ASCII: digits, a leading "-", "." and ",",
@@ -34,12 +46,7 @@ const TRAILING_CURRENCY = new RegExp(`(?:${ABBREVIATED_SIGN}|${CURRENCY_SIGN})$`
  */
 export function normalizeNumberText(text: string): string {
   if (NORMALIZED_NUMBER.test(text)) return text;
-  return text
-    .replace(DIRECTION_MARK, "")
-    .replace(NON_ASCII_DIGIT, (digit) => String(digit.charCodeAt(0) & 0xf))
-    .replace(MINUS_SIGN, "-")
-    .replace(POINT, ".")
-    .replace(COMMA, ",")
+  return convertToAscii(text)
     .replace(SPACE_OR_APOSTROPHE, " ")
     .trim()
     .replace(LEADING_CURRENCY, "$1")

@@ -2,7 +2,11 @@ import Decimal from "decimal.js";
 
 export type DecimalSeparator = "." | ",";
 
-const DIGITS = /^\d*$/;
+const NUMBER_PARTS: Record<DecimalSeparator, RegExp> = {
+  ".": /^(-?)([\d, ]*)(?:\.(\d*))?$/,
+  ",": /^(-?)([\d. ]*)(?:,(\d*))?$/,
+};
+const GROUP_SEPARATOR = /\D/g;
 const WESTERN_GROUPING = /^[1-9]\d{0,2}([., ])\d{3}(?:\1\d{3})*$/;
 const INDIAN_GROUPING = /^[1-9]\d?([., ])(?:\d{2}\1)+\d{3}$/;
 
@@ -14,16 +18,20 @@ export function parseGroupedNumber(
   normalizedText: string,
   decimalSeparator: DecimalSeparator,
 ): Decimal | null {
-  const isNegative = normalizedText.startsWith("-");
-  const parts = normalizedText.slice(isNegative ? 1 : 0).split(decimalSeparator);
-  const [integerPart, fractionPart = ""] = parts;
-  const isIntegerPartValid =
-    DIGITS.test(integerPart) ||
-    WESTERN_GROUPING.test(integerPart) ||
-    INDIAN_GROUPING.test(integerPart);
-  if (parts.length > 2 || !isIntegerPartValid || !DIGITS.test(fractionPart)) return null;
+  const match = NUMBER_PARTS[decimalSeparator].exec(normalizedText);
+  if (match === null) return null;
+  const isNegative = match[1] === "-";
+  const integerPart = match[2];
+  const fractionPart = match[3] ?? "";
   if (integerPart === "" && fractionPart === "") return null;
 
-  const magnitude = new Decimal(`0${integerPart.replace(/\D/g, "")}.${fractionPart}0`);
+  const integerDigits = integerPart.replace(GROUP_SEPARATOR, "");
+  const isIntegerPartValid =
+    integerDigits === integerPart ||
+    WESTERN_GROUPING.test(integerPart) ||
+    INDIAN_GROUPING.test(integerPart);
+  if (!isIntegerPartValid) return null;
+
+  const magnitude = new Decimal(`${integerDigits}.${fractionPart}`);
   return isNegative && !magnitude.isZero() ? magnitude.negated() : magnitude;
 }
