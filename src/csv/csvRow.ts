@@ -1,3 +1,4 @@
+import type { SkippedRow } from "./csvResult";
 import { isAmount } from "./parseCsvAmount";
 import { isDate } from "./parseCsvDate";
 
@@ -6,6 +7,11 @@ export interface CsvRow {
   readonly rowNumber: number;
   /** Trimmed. A row can have fewer or more cells than the header. */
   readonly cells: readonly string[];
+}
+
+export interface RowSelection<Row> {
+  readonly rows: readonly Row[];
+  readonly skippedRows: readonly SkippedRow[];
 }
 
 const SUMMARY_WORD =
@@ -33,4 +39,19 @@ export function countValueCells(cells: readonly string[]): number {
 export function isSummaryRow(row: CsvRow, dateIndex: number | undefined): boolean {
   const firstCell = row.cells.find((cell) => cell !== "") ?? "";
   return SUMMARY_WORD.test(firstCell) || SUMMARY_WORD.test(getCell(row, dateIndex));
+}
+
+/** Keeps the rows for which `findSkipReason` returns null. */
+export function partitionRows<Row extends CsvRow>(
+  allRows: readonly Row[],
+  findSkipReason: (row: Row, index: number) => string | null,
+): RowSelection<Row> {
+  const rows: Row[] = [];
+  const skippedRows: SkippedRow[] = [];
+  allRows.forEach((row, index) => {
+    const reason = findSkipReason(row, index);
+    if (reason === null) rows.push(row);
+    else skippedRows.push({ rowNumber: row.rowNumber, reason });
+  });
+  return { rows, skippedRows };
 }

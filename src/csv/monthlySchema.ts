@@ -17,6 +17,7 @@ export const MONTHLY_ROLE_LABELS: Readonly<Record<MonthlyRole, string>> = {
   target: "Target",
 };
 
+const ROW_NAME_SEARCH_COUNT = 200;
 const REQUIRED_ROLES: readonly MonthlyRole[] = ["date", "income", "spent"];
 
 const ROLE_HEADERS = {
@@ -89,11 +90,22 @@ function findCandidates(table: CsvTable): ColumnCandidates<MonthlyRole> {
   };
 }
 
-function validateMapping(mapping: ColumnMapping<MonthlyRole>): ValidationMessage {
+/** Whether income and spending name rows, as in a sheet with one column for each month. */
+function isTransposed({ rows }: CsvTable): boolean {
+  const keys = rows.slice(0, ROW_NAME_SEARCH_COUNT).map(({ cells }) => getHeaderKey(cells[0]));
+  return [ROLE_HEADERS.income, ROLE_HEADERS.spent].every((ranks) =>
+    keys.some((key) => ranks.has(key)),
+  );
+}
+
+function validateMapping(mapping: ColumnMapping<MonthlyRole>, table: CsvTable): ValidationMessage {
   const labels = REQUIRED_ROLES.filter((role) => mapping[role] === undefined).map((role) =>
     MONTHLY_ROLE_LABELS[role].toLowerCase(),
   );
   if (labels.length === 0) return null;
+  if (isTransposed(table)) {
+    return "This file has a column for each month, and Keeprate needs a row for each month. Paste the table into a new sheet with Transpose, then save that sheet.";
+  }
   if (labels.length === 1) return `Choose the ${labels[0]} column.`;
   return `Choose the ${labels.slice(0, -1).join(", ")} and ${labels.at(-1)} columns.`;
 }

@@ -11,7 +11,7 @@ export interface CsvSchema<Role extends string> {
   readonly roleLabels: Readonly<Record<Role, string>>;
   readonly roleHeaders: Readonly<Record<Role, HeaderRanks>>;
   findCandidates(table: CsvTable): ColumnCandidates<Role>;
-  validateMapping(mapping: ColumnMapping<Role>): ValidationMessage;
+  validateMapping(mapping: ColumnMapping<Role>, table: CsvTable): ValidationMessage;
 }
 
 interface MappingResult<Role extends string> {
@@ -71,7 +71,7 @@ export function parseCsv<Role extends string, Content>(
     ? checkMapping(table, schema, chosenMapping)
     : detectMapping(table, schema);
   const layout = { columns: table.columns, mapping: result.mapping };
-  const message = result.message ?? schema.validateMapping(result.mapping);
+  const message = result.message ?? schema.validateMapping(result.mapping, table);
   if (message !== null) return { status: "needsColumns", message, layout };
   return { ...parseTable(table, result.mapping), layout };
 }

@@ -11,6 +11,8 @@ export type AmountCandidates = Readonly<Record<DecimalSeparator, Decimal | null>
 
 const MAX_AMOUNT_LENGTH = 64;
 const NO_CANDIDATES: AmountCandidates = { ".": null, ",": null };
+/** Matches every cell that has a marker, parentheses or a trailing sign. */
+const ACCOUNTING_NOTATION = /[r(]|\d\D*[-+\u2212\u2013]/i;
 /** No letter may be adjacent, because "IDR" and "CRC" are currencies. */
 const DIRECTION_MARKER = /^(?:cr|dr)(?![a-z])|([^a-z])(?:cr|dr)\.?$/i;
 const PARENTHESES = /^([^\d()]*)\(([^\d()]*\d[^()]*)\)([^\d()]*)$/;
@@ -18,6 +20,9 @@ const TRAILING_SIGN = /^([^-+]+)([-+])$/;
 const ACCOUNTING_ZERO = /^(?:--?|\u2014)$/;
 /** "12,-" and "12.-" are whole amounts, not negative ones. */
 const DASH_FRACTION = /(\d)[.,]--?$/;
+const SEPARATOR = /[.,]/;
+/** A last separator that cannot be grouping, because it is not followed by exactly 3 digits. */
+const FRACTION = /([.,])(?:\d{0,2}|\d{4,})$/;
 
 /** Returns the direction that a leading or trailing "CR" or "DR" states, or null. */
 export function findDirectionMarker(cell: string): Direction | null {
@@ -27,6 +32,8 @@ export function findDirectionMarker(cell: string): Direction | null {
 }
 
 function normalizeAmountText(cell: string): string {
+  if (!ACCOUNTING_NOTATION.test(cell)) return normalizeNumberText(cell);
+
   const unmarkedText = cell.replace(DIRECTION_MARKER, "$1");
   if (PARENTHESES.test(unmarkedText)) {
     return `-${normalizeNumberText(unmarkedText.replace(PARENTHESES, "$1$2$3"))}`;
@@ -42,8 +49,15 @@ export function parseCsvAmount(cell: string): AmountCandidates {
   const text = normalizeAmountText(cell);
   if (ACCOUNTING_ZERO.test(text)) return { ".": ZERO, ",": ZERO };
 
-  const pointValue = parseGroupedNumber(text, ".");
-  return { ".": pointValue, ",": /[.,]/.test(text) ? parseGroupedNumber(text, ",") : pointValue };
+  if (!SEPARATOR.test(text)) {
+    const value = parseGroupedNumber(text, ".");
+    return { ".": value, ",": value };
+  }
+  const decimalSeparator = FRACTION.exec(text)?.[1];
+  return {
+    ".": decimalSeparator === "," ? null : parseGroupedNumber(text, "."),
+    ",": decimalSeparator === "." ? null : parseGroupedNumber(text, ","),
+  };
 }
 
 export function isAmount(cell: string): boolean {

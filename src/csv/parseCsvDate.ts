@@ -100,6 +100,8 @@ function parseCompactDate(digits: string): DateCandidates {
 
 function parseTwoFields([first, second]: readonly string[], text: string): DateCandidates {
   if (isFullYear(first)) return createUnambiguousDate(createDate(first, second));
+  // "Mar 01" is far more often the first of a month without its year than March 2001.
+  if (/^[a-z.]+ 01$/.test(text)) return NO_DATE;
   const date = createDate(second, first);
   if (isFullYear(second) || isWord(first)) return createUnambiguousDate(date);
   // "25-Mar" has no year, and "12.25" is an amount.

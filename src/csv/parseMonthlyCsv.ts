@@ -1,6 +1,6 @@
 import type Decimal from "decimal.js";
 
-import { findFailure } from "./csvProblems";
+import { findFailure, sortByRowNumber } from "./csvProblems";
 import type {
   ColumnMapping,
   CsvAnswers,
@@ -9,6 +9,7 @@ import type {
   CsvResult,
   ParsedCsv,
 } from "./csvResult";
+import type { CsvRow } from "./csvRow";
 import { findMisalignedRows } from "./findMisalignedRows";
 import { MONTHLY_SCHEMA, type MonthlyRole } from "./monthlySchema";
 import { findSequenceProblems, scoreMonthSequence } from "./monthSequence";
@@ -17,6 +18,7 @@ import type { CsvTable } from "./readCsvTable";
 import { readDateColumn } from "./readDateColumn";
 import { readMonthFigures } from "./readMonthFigures";
 import { selectMonthRows } from "./selectMonthRows";
+import { trimUnfilledMonths } from "./trimUnfilledMonths";
 import { roundAmount } from "../domain/money";
 import { countMonthsBetween, type YearMonth } from "../domain/yearMonth";
 
@@ -42,44 +44,64 @@ export type MonthlyCsvResult = CsvResult<MonthlyRole, MonthlyContent>;
 const NO_MONTHS_MESSAGE =
   "No row has a month with its income and spending. Check that the right columns are chosen.";
 
+function sortByMonth(
+  rows: readonly CsvRow[],
+  dates: readonly (YearMonth | null)[],
+): (CsvRow & YearMonth)[] {
+  return rows
+    .flatMap(({ rowNumber, cells }, index) => {
+      const date = dates[index];
+      return date ? [{ rowNumber, cells, year: date.year, month: date.month }] : [];
+    })
+    .sort(
+      (first, second) => countMonthsBetween(second, first) || first.rowNumber - second.rowNumber,
+    );
+}
+
+/** `abs` removes the sign of a negative zero. */
+function roundFigure(figure: Decimal): Decimal {
+  return roundAmount(figure.isNegative() ? figure.abs() : figure);
+}
+
 function parseMonths(
   table: CsvTable,
   mapping: ColumnMapping<MonthlyRole>,
   answers: CsvAnswers,
 ): ParsedCsv<MonthlyContent> | CsvFailure {
-  const { rows, skippedRows } = selectMonthRows(table.rows, mapping);
-  if (rows.length === 0) return { status: "invalid", problems: [NO_MONTHS_MESSAGE] };
-
-  const dates = readDateColumn(rows, table.columns, answers, scoreMonthSequence);
+  const selection = selectMonthRows(table.rows, mapping);
+  const misalignedRows = findMisalignedRows(selection.rows, table.expectedCellCount);
+  const dates = readDateColumn(selection.rows, table.columns, answers, scoreMonthSequence);
+  const { rows, skippedRows } = trimUnfilledMonths(
+    sortByMonth(selection.rows, dates.values),
+    mapping,
+  );
   const figures = readMonthFigures(table, rows, mapping, answers);
   const failure =
-    findFailure([{ problems: findMisalignedRows(rows, table.expectedCellCount) }]) ??
-    findFailure([dates, figures.income, figures.spent, figures.target]);
+    findFailure([{ problems: misalignedRows }]) ??
+    findFailure([dates, figures.income, figures.spent, figures.target]) ??
+    findFailure([{ problems: findSequenceProblems(rows) }]);
   if (failure) return failure;
+  if (rows.length === 0) return { status: "invalid", problems: [NO_MONTHS_MESSAGE] };
 
-  const months = rows.flatMap(({ rowNumber }, index): CsvMonth[] => {
-    const date = dates.values[index];
+  const months = rows.flatMap(({ year, month, rowNumber }, index) => {
     const income = figures.income.values[index];
     const spent = figures.spent.values[index];
     const targetPct = figures.target.values[index];
-    if (!date || !income || !spent) return [];
-    // `abs` removes the sign of a negative zero.
-    return [
-      {
-        year: date.year,
-        month: date.month,
-        income: roundAmount(income).abs(),
-        spent: roundAmount(spent).abs(),
-        targetPct: targetPct && roundAmount(targetPct),
-        rowNumber,
-      },
-    ];
+    if (!income || !spent) return [];
+    return {
+      year,
+      month,
+      income: roundFigure(income),
+      spent: roundFigure(spent),
+      targetPct: targetPct && roundFigure(targetPct),
+      rowNumber,
+    };
   });
-  months.sort(
-    (first, second) => countMonthsBetween(second, first) || first.rowNumber - second.rowNumber,
-  );
-  const sequenceFailure = findFailure([{ problems: findSequenceProblems(months) }]);
-  return sequenceFailure ?? { status: "parsed", months, skippedRows };
+  return {
+    status: "parsed",
+    months,
+    skippedRows: sortByRowNumber([...selection.skippedRows, ...skippedRows]),
+  };
 }
 
 /** Parses a CSV with one row for each month. Never throws. */

@@ -3,7 +3,7 @@ import type Decimal from "decimal.js";
 import { type ColumnResult, createCellProblem, quoteCell, type RowProblem } from "./csvProblems";
 import type { CsvAnswers, CsvColumn, CsvQuestion } from "./csvResult";
 import { type CsvRow, getCell } from "./csvRow";
-import { type AmountCandidates, parseCsvAmount } from "./parseCsvAmount";
+import { type AmountCandidates, isAmount, parseCsvAmount } from "./parseCsvAmount";
 import type { DecimalSeparator } from "../utils/parseGroupedNumber";
 
 /** Unrounded amounts; null for an empty cell, and for every row of an unmapped column. */
@@ -22,6 +22,7 @@ interface AmountCell {
 
 const QUESTION_KEY = "decimalSeparator";
 const SEPARATORS: readonly DecimalSeparator[] = [".", ","];
+const EXPONENT = /\de[-+]?\d{1,3}$/i;
 /** None of these currencies is written with a leading sign and three digits after a decimal comma. */
 const COMMA_GROUPED_CURRENCY = /^[-(]?[$£¥₹₩] ?[-(]?\d{1,3},\d{3}\)?$/;
 
@@ -51,6 +52,16 @@ function findQuestion(cells: readonly AmountCell[]): CsvQuestion | undefined {
   return undefined;
 }
 
+function describeUnreadableAmount(text: string, separator: DecimalSeparator): string {
+  if (isAmount(text)) {
+    const separatorName = separator === "." ? "point" : "comma";
+    return `${quoteCell(text)} doesn't match the other rows, which have a decimal ${separatorName}.`;
+  }
+  return EXPONENT.test(text)
+    ? `${quoteCell(text)} may have lost digits. Format the column as plain numbers and save the file again.`
+    : `${quoteCell(text)} isn't a number.`;
+}
+
 function findProblems(
   cells: readonly AmountCell[],
   column: CsvColumn,
@@ -58,12 +69,9 @@ function findProblems(
 ): RowProblem[] {
   return cells
     .filter(({ text, candidates }) => text !== "" && candidates[separator] === null)
-    .map(({ rowNumber, text, candidates }) => {
-      const cause = SEPARATORS.some((other) => candidates[other] !== null)
-        ? `doesn't match the other rows, which have a decimal ${separator === "." ? "point" : "comma"}`
-        : "isn't a number";
-      return createCellProblem(rowNumber, column, `${quoteCell(text)} ${cause}.`);
-    });
+    .map(({ rowNumber, text }) =>
+      createCellProblem(rowNumber, column, describeUnreadableAmount(text, separator)),
+    );
 }
 
 /**

@@ -28,7 +28,10 @@ function splitCells(
  */
 function detectDelimiter(text: string): string {
   const sample = text.trimStart().slice(0, SAMPLE_LENGTH);
-  const candidates = DELIMITERS.map((delimiter) => {
+  const delimiters = DELIMITERS.filter((delimiter) => sample.includes(delimiter));
+  if (delimiters.length <= 1) return delimiters[0] ?? ",";
+
+  const candidates = delimiters.map((delimiter) => {
     const records = splitCells(sample, delimiter, SAMPLE_ROW_COUNT).data;
     const cells = records.filter((record) => record.length > 1).flat();
     return { delimiter, score: cells.length === 0 ? -1 : countValueCells(cells) };
@@ -36,11 +39,17 @@ function detectDelimiter(text: string): string {
   return candidates.reduce((best, next) => (next.score > best.score ? next : best)).delimiter;
 }
 
-/** An unescaped quote is harmless unless its cell has absorbed a delimiter or a line break. */
-function hasMergedCells(cells: readonly string[], delimiter: string): boolean {
-  return cells.some(
-    (cell) => cell.includes('"') && (cell.includes(delimiter) || cell.includes("\n")),
-  );
+/** An unescaped quote is harmless unless its cell has absorbed another row or another cell. */
+function hasMergedCells(
+  records: readonly string[][],
+  rowIndex: number,
+  delimiter: string,
+): boolean {
+  const cells = records[rowIndex];
+  const hasUsualLength = cells.length === records[rowIndex - 1]?.length;
+  return cells
+    .filter((cell) => cell.includes('"'))
+    .some((cell) => cell.includes("\n") || (!hasUsualLength && cell.includes(delimiter)));
 }
 
 /** Splits `fileText` into its non-empty rows, of which there is at least one. */
@@ -54,7 +63,7 @@ export function readCsvRows(fileText: string): CsvRow[] | UnreadableCsv {
 
   const errorCodes = new Map(errors.map(({ row = 0, code }) => [row, code]));
   for (const [rowIndex, code] of errorCodes) {
-    if (code === "MissingQuotes" || hasMergedCells(data[rowIndex], delimiter)) {
+    if (code === "MissingQuotes" || hasMergedCells(data, rowIndex, delimiter)) {
       const message = `Row ${rowIndex + 1} has a quotation mark (") out of place. Remove it and try again.`;
       return { status: "unreadable", message };
     }

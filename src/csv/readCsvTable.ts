@@ -26,9 +26,10 @@ function findKnownHeader(
   let header: CsvRow | undefined;
   let bestRoleCount = 1;
   for (const row of rows) {
+    if (row.cells.some(isDate)) continue;
     const keys = row.cells.slice(0, MAX_COLUMN_COUNT).map(getHeaderKey);
     const roleCount = roleHeaders.filter((ranks) => keys.some((key) => ranks.has(key))).length;
-    if (roleCount > bestRoleCount && !row.cells.some(isDate)) {
+    if (roleCount > bestRoleCount) {
       header = row;
       bestRoleCount = roleCount;
     }

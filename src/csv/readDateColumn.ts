@@ -21,6 +21,8 @@ export interface DatedRow extends CsvRow {
 type DateScorer = (dates: readonly (CsvDate | null)[]) => number;
 
 const QUESTION_KEY = "dateOrder";
+/** A spreadsheet's day count, whose epoch (1900 or 1904) the file does not state. */
+const SERIAL_DATE = /^\d{5}(?:[.,]\d+)?$/;
 
 function countUnreadableDates(dates: readonly (CsvDate | null)[]): number {
   return dates.filter((date) => date === null).length;
@@ -31,6 +33,7 @@ function selectBestOrders(
   orders: readonly DateOrder[],
   scoreDates: DateScorer,
 ): DateOrder[] {
+  if (orders.length === 1) return [...orders];
   const scores = orders.map((order) => scoreDates(rows.map((row) => row.dateCandidates[order])));
   return orders.filter((_, index) => scores[index] === Math.min(...scores));
 }
@@ -78,6 +81,9 @@ function describeUnreadableDate({ cells, dateIndex, dateCandidates }: DatedRow):
   const cell = cells[dateIndex];
   if (findAnyDate(dateCandidates)) {
     return `${quoteCell(cell)} has its day and month in a different order from the other rows.`;
+  }
+  if (SERIAL_DATE.test(cell)) {
+    return `${quoteCell(cell)} is a plain number. Format the column as dates and save the file again.`;
   }
   return parseMonthCell(cell) === null
     ? `${quoteCell(cell)} isn't a date that Keeprate can read.`

@@ -1,6 +1,6 @@
 import { quoteCell } from "./csvProblems";
-import type { CsvAnswers, CsvQuestion, SkippedRow } from "./csvResult";
-import { type CsvRow, getCell } from "./csvRow";
+import type { CsvAnswers, CsvQuestion } from "./csvResult";
+import { type CsvRow, getCell, partitionRows, type RowSelection } from "./csvRow";
 import { findBestColumns, rankHeaders } from "./matchHeaders";
 import type { CsvTable } from "./readCsvTable";
 
@@ -13,7 +13,7 @@ export function selectCurrencyRows<Row extends CsvRow>(
   table: CsvTable,
   rows: readonly Row[],
   answers: CsvAnswers,
-): { rows: readonly Row[]; skippedRows: SkippedRow[]; question?: CsvQuestion } {
+): RowSelection<Row> & { readonly question?: CsvQuestion } {
   const columnIndex = findBestColumns(table.headerKeys, CURRENCY_HEADERS).at(0);
   const cells = new Set(rows.map((row) => getCell(row, columnIndex)));
   const codes = new Set([...cells].filter((cell) => /^[A-Z]{3}$/.test(cell)));
@@ -33,14 +33,8 @@ export function selectCurrencyRows<Row extends CsvRow>(
     return { rows, skippedRows: [], question };
   }
 
-  function isOtherCurrency(row: Row): boolean {
+  return partitionRows(rows, (row) => {
     const cell = getCell(row, columnIndex);
-    return cell !== answer && codes.has(cell);
-  }
-  return {
-    rows: rows.filter((row) => !isOtherCurrency(row)),
-    skippedRows: rows
-      .filter(isOtherCurrency)
-      .map(({ rowNumber }) => ({ rowNumber, reason: "Another currency" })),
-  };
+    return cell !== answer && codes.has(cell) ? "Another currency" : null;
+  });
 }

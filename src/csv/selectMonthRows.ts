@@ -1,9 +1,14 @@
-import { sortByRowNumber } from "./csvProblems";
-import type { ColumnMapping, SkippedRow } from "./csvResult";
-import { type CsvRow, getCell, hasDigit, isSummaryRow } from "./csvRow";
+import type { ColumnMapping } from "./csvResult";
+import {
+  type CsvRow,
+  getCell,
+  hasDigit,
+  isSummaryRow,
+  partitionRows,
+  type RowSelection,
+} from "./csvRow";
 import type { MonthlyRole } from "./monthlySchema";
 import { getRequiredIndex } from "./parseCsv";
-import { parseCsvAmount } from "./parseCsvAmount";
 import {
   createUnambiguousDate,
   findAnyDate,
@@ -36,13 +41,14 @@ function attachDates(rows: readonly CsvRow[], mapping: Mapping): DatedRow[] {
   let previousMonth: number | null = null;
 
   return rows.map((row) => {
+    const { rowNumber, cells } = row;
     const dateCell = getCell(row, dateIndex);
     const isYearHeading = YEAR_ONLY.test(dateCell) && !hasFigures(row, mapping);
     const yearCell = isYearHeading ? dateCell : getCell(row, mapping.year);
-    const statedYear = parseYearCell(yearCell);
+    const statedYear = yearCell === "" ? null : parseYearCell(yearCell);
     const month = parseMonthCell(dateCell);
     if (month !== null && yearCell !== "" && statedYear === null) {
-      return { ...row, dateIndex: mapping.year ?? dateIndex, dateCandidates: NO_DATE };
+      return { rowNumber, cells, dateIndex: mapping.year ?? dateIndex, dateCandidates: NO_DATE };
     }
 
     if (statedYear !== null) {
@@ -56,7 +62,7 @@ function attachDates(rows: readonly CsvRow[], mapping: Mapping): DatedRow[] {
       year !== null && month !== null
         ? createUnambiguousDate({ year, month, day: null })
         : parseCsvDate(dateCell);
-    return { ...row, dateIndex, dateCandidates };
+    return { rowNumber, cells, dateIndex, dateCandidates };
   });
 }
 
@@ -69,40 +75,10 @@ function findSkipReason(row: DatedRow, mapping: Mapping): string | null {
   return dateCell === "" ? "No month" : null;
 }
 
-function isZero(cell: string): boolean {
-  const candidates = parseCsvAmount(cell);
-  return (candidates["."] ?? candidates[","])?.isZero() ?? false;
-}
-
-function isUnused(row: CsvRow, { income, spent }: Mapping): boolean {
-  return [getCell(row, income), getCell(row, spent)].every((cell) => cell === "" || isZero(cell));
-}
-
-function isFilledIn(row: CsvRow, mapping: Mapping): boolean {
-  const hasBothCells = getCell(row, mapping.income) !== "" && getCell(row, mapping.spent) !== "";
-  return hasBothCells && !isUnused(row, mapping);
-}
-
-/** Separates the months from headings, totals and the unfilled rows at either end of the table. */
+/** Separates the months from headings, notes and totals. */
 export function selectMonthRows(
   allRows: readonly CsvRow[],
   mapping: Mapping,
-): { rows: DatedRow[]; skippedRows: SkippedRow[] } {
-  const monthRows: DatedRow[] = [];
-  const skippedRows: SkippedRow[] = [];
-  for (const row of attachDates(allRows, mapping)) {
-    const reason = findSkipReason(row, mapping);
-    if (reason === null) monthRows.push(row);
-    else skippedRows.push({ rowNumber: row.rowNumber, reason });
-  }
-
-  let startIndex = 0;
-  let endIndex = monthRows.length;
-  while (startIndex < endIndex && !isFilledIn(monthRows[startIndex], mapping)) startIndex += 1;
-  while (startIndex < endIndex && !isFilledIn(monthRows[endIndex - 1], mapping)) endIndex -= 1;
-  for (const row of [...monthRows.slice(0, startIndex), ...monthRows.slice(endIndex)]) {
-    const reason = isUnused(row, mapping) ? "No figures" : "Income or spending not filled in";
-    skippedRows.push({ rowNumber: row.rowNumber, reason });
-  }
-  return { rows: monthRows.slice(startIndex, endIndex), skippedRows: sortByRowNumber(skippedRows) };
+): RowSelection<DatedRow> {
+  return partitionRows(attachDates(allRows, mapping), (row) => findSkipReason(row, mapping));
 }

@@ -1,5 +1,5 @@
 import type { ColumnMapping, SkippedRow } from "./csvResult";
-import { countFilledCells, getCell, hasDigit, isSummaryRow } from "./csvRow";
+import { type CsvRow, getCell, hasDigit, isSummaryRow, type RowSelection } from "./csvRow";
 import { findBestColumns, rankHeaders } from "./matchHeaders";
 import { getRequiredIndex } from "./parseCsv";
 import { type DateCandidates, findAnyDate, NO_DATE, parseCsvDate } from "./parseCsvDate";
@@ -24,6 +24,16 @@ function parseTransactionDate(cell: string): DateCandidates {
   return findAnyDate(candidates)?.day === null && !/\d{4}/.test(cell) ? NO_DATE : candidates;
 }
 
+function joinAmountCells(row: CsvRow, mapping: ColumnMapping<TransactionRole>): string {
+  return getCell(row, mapping.amount) + getCell(row, mapping.debit) + getCell(row, mapping.credit);
+}
+
+/** Whether the undated `row` holds more of the label of the transaction above it. */
+function isContinuation(row: CsvRow, mapping: ColumnMapping<TransactionRole>): boolean {
+  const label = getCell(row, mapping.label);
+  return label !== "" && !BALANCE_LABEL.test(label) && joinAmountCells(row, mapping) === "";
+}
+
 /** Returns null for a transaction, and for a row whose date must be reported as unreadable. */
 function findSkipReason(
   row: DatedRow,
@@ -33,8 +43,7 @@ function findSkipReason(
   if (CANCELLED_STATUS.test(getCell(row, statusIndex))) return "Declined or cancelled";
   if (BALANCE_LABEL.test(getCell(row, mapping.label))) return "Total or balance";
 
-  const amountText =
-    getCell(row, mapping.amount) + getCell(row, mapping.debit) + getCell(row, mapping.credit);
+  const amountText = joinAmountCells(row, mapping);
   if (findAnyDate(row.dateCandidates)) return amountText === "" ? "No amount" : null;
 
   const dateCell = getCell(row, row.dateIndex);
@@ -48,28 +57,30 @@ function findSkipReason(
 export function selectTransactionRows(
   table: CsvTable,
   mapping: ColumnMapping<TransactionRole>,
-): { rows: TransactionRow[]; skippedRows: SkippedRow[] } {
+): RowSelection<TransactionRow> {
   const dateIndex = getRequiredIndex(mapping, "date");
   const statusIndex = findBestColumns(table.headerKeys, STATUS_HEADERS).at(0);
   const rows: TransactionRow[] = [];
   const skippedRows: SkippedRow[] = [];
+  const dateCache = new Map<string, DateCandidates>();
+  let previous: TransactionRow | null = null;
 
   for (const csvRow of table.rows) {
     const { rowNumber, cells } = csvRow;
     const label = getCell(csvRow, mapping.label);
     const dateCell = getCell(csvRow, dateIndex);
-    const previous = rows.at(-1);
-    const isAdjacent = previous && previous.rowNumber + previous.labelParts.length === rowNumber;
-    if (isAdjacent && dateCell === "" && label !== "" && countFilledCells(cells) === 1) {
+    if (previous && dateCell === "" && isContinuation(csvRow, mapping)) {
       previous.labelParts.push(label);
       continue;
     }
 
-    const dateCandidates = parseTransactionDate(dateCell);
+    const dateCandidates = dateCache.get(dateCell) ?? parseTransactionDate(dateCell);
+    dateCache.set(dateCell, dateCandidates);
     const row = { rowNumber, cells, dateIndex, dateCandidates, labelParts: [label] };
     const reason = findSkipReason(row, mapping, statusIndex);
     if (reason === null) rows.push(row);
     else skippedRows.push({ rowNumber, reason });
+    previous = reason === null ? row : null;
   }
   return { rows, skippedRows };
 }
