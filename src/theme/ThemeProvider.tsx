@@ -3,6 +3,7 @@ import { createContext, type ReactElement, type ReactNode, useMemo } from "react
 import { useColorScheme } from "react-native";
 import { create as createTailwind, type TailwindFn } from "twrnc";
 
+import { MAX_CONTENT_WIDTH } from "./layout";
 import { type ColorScheme, type Palette, PALETTES } from "./palettes";
 import type { Appearance } from "../domain/preferences";
 import { useRequiredContext } from "../hooks/useRequiredContext";
@@ -26,7 +27,15 @@ ActiveThemeContext.displayName = "ActiveThemeContext";
 
 function createTheme(colorScheme: ColorScheme): Theme {
   const palette = PALETTES[colorScheme];
-  const tw = createTailwind({ theme: { extend: { colors: palette, borderRadius: BORDER_RADII } } });
+  const tw = createTailwind({
+    theme: {
+      extend: {
+        colors: palette,
+        borderRadius: BORDER_RADII,
+        maxWidth: { content: `${MAX_CONTENT_WIDTH}px` },
+      },
+    },
+  });
   return { colorScheme, palette, tw };
 }
 

@@ -1,5 +1,7 @@
-import { formatMonth } from "./formatDate";
+import { formatCount } from "./formatCount";
+import { formatMonth, formatShortMonth } from "./formatDate";
 import type { FiForecast } from "../domain/fiForecast";
+import { addMonths, countMonthsBetween, type YearMonth } from "../domain/yearMonth";
 
 export interface ForecastDescription {
   readonly headline: string;
@@ -29,4 +31,23 @@ export function describeForecast(forecast: FiForecast): ForecastDescription {
     case "projected":
       return { headline: formatMonth(forecast.fiMonth), explanation: null };
   }
+}
+
+/** Returns what a lock did to the FI date, or null when there is nothing to compare. */
+export function describeForecastChange(before: FiForecast, after: FiForecast): string | null {
+  if (before.status === "notReachable" && after.status === "projected") return "Within reach";
+  if (before.status !== "projected" || after.status !== "projected") return null;
+  const monthDelta = countMonthsBetween(before.fiMonth, after.fiMonth);
+  if (monthDelta === 0) return "Same date";
+  return `${formatCount(Math.abs(monthDelta), "month")} ${monthDelta < 0 ? "sooner" : "later"}`;
+}
+
+/** Returns "Mar 2039", "Reached" for 0, or "Not reachable" for null. */
+export function formatCrossingMonth(
+  startMonth: YearMonth,
+  monthCount: number | null,
+  formatYearMonth: (yearMonth: YearMonth) => string = formatShortMonth,
+): string {
+  if (monthCount === null) return "Not reachable";
+  return monthCount === 0 ? "Reached" : formatYearMonth(addMonths(startMonth, monthCount));
 }

@@ -44,3 +44,19 @@ export function formatDuration(monthCount: number): string {
   const years = formatCount(yearCount, "yr");
   return remainder === 0 ? years : `${years} ${remainder} mo`;
 }
+
+/** Returns "Dec 2025 to Nov 2026" for consecutive `months`, or "Nov 2026" for one. */
+export function formatPeriod(months: readonly YearMonth[]): string {
+  const lastMonth = formatShortMonth(months[months.length - 1]);
+  return months.length === 1 ? lastMonth : `${formatShortMonth(months[0])} to ${lastMonth}`;
+}
+
+/** Returns "2027-01-09", for a file name. */
+export function formatIsoDay(date: Date): string {
+  return format(date, "yyyy-MM-dd");
+}
+
+/** Returns "1st" for 1. */
+export function formatOrdinalDay(dayOfMonth: number): string {
+  return format(new Date(2000, 0, dayOfMonth), "do");
+}

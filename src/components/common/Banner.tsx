@@ -14,7 +14,7 @@ const VARIANTS = {
   success: { icon: "checkmark-circle", color: "accent" },
 } satisfies Record<string, { icon: IconName; color: ColorName }>;
 
-interface BannerProps {
+export interface BannerProps {
   variant: keyof typeof VARIANTS;
   message: string;
   action?: TextLinkProps;

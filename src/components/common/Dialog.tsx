@@ -28,7 +28,7 @@ interface DialogProps {
   children?: ReactNode;
 }
 
-/** A confirmation, open while it is mounted. */
+/** A confirmation, open while it is mounted. It cannot be cancelled while `confirmButton` is busy. */
 export function Dialog({
   icon,
   iconColor,
@@ -45,7 +45,7 @@ export function Dialog({
   const scale = useAnimatedNumber(1, ENTRY_SCALE);
   const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
   return (
-    <ModalLayer label={title} onClose={onCancel}>
+    <ModalLayer label={title} onClose={() => !confirmButton.isBusy && onCancel()}>
       <Animated.View
         style={[
           tw`m-auto max-h-[96%] w-[90%] max-w-100 shrink rounded-sheet border border-inputBorder bg-surface`,
@@ -67,7 +67,12 @@ export function Dialog({
         <View style={tw`gap-2 p-4`}>
           {errorMessage != null && <Banner variant="error" message={errorMessage} />}
           <ButtonRow>
-            <Button variant="neutral" label={cancelLabel} onPress={onCancel} />
+            <Button
+              variant="neutral"
+              label={cancelLabel}
+              isDisabled={confirmButton.isBusy}
+              onPress={onCancel}
+            />
             <Button {...confirmButton} />
           </ButtonRow>
         </View>

@@ -8,7 +8,7 @@ import { Text } from "./Text";
 import type { ColorName } from "../../theme/palettes";
 import { useTheme } from "../../theme/ThemeProvider";
 
-interface EmptyStateProps {
+export interface EmptyStateProps {
   icon: IconName;
   iconColor?: ColorName;
   title: string;

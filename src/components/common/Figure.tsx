@@ -1,23 +1,27 @@
 import type { ReactElement } from "react";
 
 import { Text, type TextProps } from "./Text";
-import { CARD_INSET_WIDTH, useFittedFontSize } from "./useFittedFontSize";
+import { useFittedFontSize } from "./useFittedFontSize";
+import { CARD_INSET_WIDTH } from "../../theme/layout";
 import { useTheme } from "../../theme/ThemeProvider";
 import { TABULAR_NUMERALS, TYPE_SCALE } from "../../theme/typography";
 
 interface FigureProps extends TextProps {
   children: string;
+  /** Width of the window that the figure cannot use. */
+  insetWidth?: number;
 }
 
 /** An amount, rate or date in tabular numerals. It stays on one line and shrinks to fit. */
 export function Figure({
   variant = "value",
+  insetWidth = CARD_INSET_WIDTH,
   style,
   children,
   ...textProps
 }: FigureProps): ReactElement {
   const { tw } = useTheme();
-  const fontSize = useFittedFontSize(children, TYPE_SCALE[variant].fontSize, CARD_INSET_WIDTH);
+  const fontSize = useFittedFontSize(children, TYPE_SCALE[variant].fontSize, insetWidth);
   return (
     <Text
       variant={variant}

@@ -2,10 +2,12 @@ import type { ReactElement } from "react";
 
 import { Icon, type IconName } from "./Icon";
 import { Touchable } from "./Touchable";
+import type { ColorName } from "../../theme/palettes";
 import { useTheme } from "../../theme/ThemeProvider";
 
 interface IconButtonProps {
   icon: IconName;
+  color?: ColorName;
   /** For screen readers. */
   label: string;
   onPress(): void;
@@ -15,6 +17,7 @@ interface IconButtonProps {
 
 export function IconButton({
   icon,
+  color,
   label,
   onPress,
   variant = "plain",
@@ -31,7 +34,7 @@ export function IconButton({
         variant === "filled" && "bg-raised",
       )}
     >
-      <Icon name={icon} size={22} />
+      <Icon name={icon} color={color} size={22} />
     </Touchable>
   );
 }

@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { CoverHost } from "./CoverHost";
 import { useAnimatedNumber } from "../../hooks/useAnimatedNumber";
 import { useTheme } from "../../theme/ThemeProvider";
 
@@ -36,22 +37,24 @@ export function ModalLayer({ label, onClose, onShow, children }: ModalLayerProps
     >
       {/* On Android a modal is a separate window, outside the app's gesture root. */}
       <GestureHandlerRootView style={tw`flex-1`}>
-        <Animated.View style={[tw`absolute inset-0 bg-slate-950/70`, scrimStyle]} />
-        <KeyboardAvoidingView
-          behavior="padding"
-          keyboardVerticalOffset={-insets.bottom}
-          style={tw`flex-1`}
-        >
-          <View onAccessibilityEscape={onClose} style={[tw`flex-1`, { paddingTop: insets.top }]}>
-            <Pressable
-              accessible={false}
-              tabIndex={-1}
-              onPress={onClose}
-              style={tw`absolute inset-0`}
-            />
-            {children}
-          </View>
-        </KeyboardAvoidingView>
+        <CoverHost>
+          <Animated.View style={[tw`absolute inset-0 bg-slate-950/70`, scrimStyle]} />
+          <KeyboardAvoidingView
+            behavior="padding"
+            keyboardVerticalOffset={-insets.bottom}
+            style={tw`flex-1`}
+          >
+            <View onAccessibilityEscape={onClose} style={[tw`flex-1`, { paddingTop: insets.top }]}>
+              <Pressable
+                accessible={false}
+                tabIndex={-1}
+                onPress={onClose}
+                style={tw`absolute inset-0`}
+              />
+              {children}
+            </View>
+          </KeyboardAvoidingView>
+        </CoverHost>
       </GestureHandlerRootView>
     </Modal>
   );

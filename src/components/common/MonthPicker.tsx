@@ -1,9 +1,8 @@
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 
+import { GridOption } from "./GridOption";
 import { Stepper } from "./Stepper";
-import { Text } from "./Text";
-import { Touchable } from "./Touchable";
 import { CALENDAR_MONTHS, isMonthAfter, isSameMonth, type YearMonth } from "../../domain/yearMonth";
 import { useTheme } from "../../theme/ThemeProvider";
 import { formatMonth, formatShortMonthName } from "../../utils/formatDate";
@@ -21,24 +20,16 @@ export function MonthPicker({ value, minimum, maximum, onChange }: MonthPickerPr
 
   function renderMonth(month: number): ReactElement {
     const option = { year, month };
-    const isSelected = isSameMonth(option, value);
     return (
-      <Touchable
+      <GridOption
         key={month}
-        role="radio"
-        aria-label={formatMonth(option)}
-        aria-checked={isSelected}
-        disabled={isMonthAfter(minimum, option) || isMonthAfter(option, maximum)}
+        text={formatShortMonthName(month)}
+        label={formatMonth(option)}
+        columnCount={3}
+        isSelected={isSameMonth(option, value)}
+        isDisabled={isMonthAfter(minimum, option) || isMonthAfter(option, maximum)}
         onPress={() => onChange(option)}
-        style={tw.style(
-          "min-h-12 grow basis-[30%] items-center justify-center rounded-control",
-          isSelected ? "bg-accent" : "bg-raised",
-        )}
-      >
-        <Text variant="strong" color={isSelected ? "onAccent" : "text"}>
-          {formatShortMonthName(month)}
-        </Text>
-      </Touchable>
+      />
     );
   }
 
@@ -53,7 +44,7 @@ export function MonthPicker({ value, minimum, maximum, onChange }: MonthPickerPr
         step={1}
         onChange={setYear}
       />
-      <View role="radiogroup" aria-label="Month" style={tw`flex-row flex-wrap gap-2`}>
+      <View role="radiogroup" aria-label="Month" style={tw`-m-1 flex-row flex-wrap`}>
         {CALENDAR_MONTHS.map(renderMonth)}
       </View>
     </View>

@@ -5,7 +5,8 @@ import { FieldMessage } from "./FieldMessage";
 import { getFieldBorderColor } from "./getFieldBorderColor";
 import { Text } from "./Text";
 import { TextInput } from "./TextInput";
-import { CARD_INSET_WIDTH, useFittedFontSize } from "./useFittedFontSize";
+import { useFittedFontSize } from "./useFittedFontSize";
+import { CARD_INSET_WIDTH } from "../../theme/layout";
 import { useTheme } from "../../theme/ThemeProvider";
 import { TABULAR_NUMERALS, TYPE_SCALE } from "../../theme/typography";
 

@@ -3,10 +3,11 @@ import type { ReactElement } from "react";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
 
 import { Text } from "./Text";
-import { CARD_INSET_WIDTH, useFittedFontSize } from "./useFittedFontSize";
+import { useFittedFontSize } from "./useFittedFontSize";
 import { isNegativeRate } from "../../domain/monthFigures";
 import { useNumberFormatter } from "../../formatting/FormatterProvider";
 import { useAnimatedNumber } from "../../hooks/useAnimatedNumber";
+import { CARD_INSET_WIDTH } from "../../theme/layout";
 import { useTheme } from "../../theme/ThemeProvider";
 import { TYPE_SCALE } from "../../theme/typography";
 import { clamp } from "../../utils/clamp";

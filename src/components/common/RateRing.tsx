@@ -16,7 +16,7 @@ const STROKE_WIDTH = 9;
 const TICK_HALF_LENGTH = 6.5;
 const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
 
-interface RateRingProps {
+export interface RateRingProps {
   size: number;
   /** Clamped to 0–100. */
   ratePct: number;

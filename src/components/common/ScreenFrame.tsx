@@ -25,7 +25,7 @@ export function useContentStyle(footer: ReactNode): StyleProp<ViewStyle> {
   const { tw } = useTheme();
   const insets = useSafeAreaInsets();
   const paddingBottom = GUTTER + (footer ? 0 : insets.bottom);
-  return [tw`w-full max-w-160 grow self-center px-4 pt-3.5`, { paddingBottom }];
+  return [tw`w-full max-w-content grow self-center px-4 pt-3.5`, { paddingBottom }];
 }
 
 /** The fixed parts of a screen. `Screen` and `ListScreen` add the scrolling content. */
@@ -60,7 +60,7 @@ export function ScreenFrame({
             { paddingTop: FOOTER_PADDING, paddingBottom: FOOTER_PADDING + insets.bottom },
           ]}
         >
-          <View style={tw`w-full max-w-160 gap-2 self-center px-4`}>{footer}</View>
+          <View style={tw`w-full max-w-content gap-2 self-center px-4`}>{footer}</View>
         </View>
       )}
     </KeyboardAvoidingView>

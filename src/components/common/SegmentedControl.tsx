@@ -12,7 +12,7 @@ interface SegmentedControlProps<Value extends string> {
   /** The label of each value, in display order. */
   options: Readonly<Record<Value, string>>;
   value: Value;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
   size?: "regular" | "compact";
 }
 

@@ -56,7 +56,7 @@ export function Sheet({
     <ModalLayer label={title} onClose={onClose} onShow={onShow}>
       <Animated.View
         style={[
-          tw`mt-auto max-h-[97%] w-full max-w-160 self-center rounded-t-sheet border-t border-border bg-surface`,
+          tw`mt-auto max-h-[97%] w-full max-w-content self-center rounded-t-sheet border-t border-border bg-surface`,
           variant === "list" && tw`h-[90%]`,
           { paddingBottom: insets.bottom },
           offsetStyle,

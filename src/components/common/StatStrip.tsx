@@ -3,7 +3,8 @@ import { useWindowDimensions, View } from "react-native";
 
 import { Figure } from "./Figure";
 import { Text } from "./Text";
-import { CARD_INSET_WIDTH, useFittedFontSize } from "./useFittedFontSize";
+import { useFittedFontSize } from "./useFittedFontSize";
+import { CARD_INSET_WIDTH } from "../../theme/layout";
 import type { ColorName } from "../../theme/palettes";
 import { useTheme } from "../../theme/ThemeProvider";
 import { TYPE_SCALE } from "../../theme/typography";

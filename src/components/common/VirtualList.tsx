@@ -8,7 +8,7 @@ export interface VirtualListProps<Item> extends Pick<
   "ListHeaderComponent" | "ListFooterComponent" | "ListEmptyComponent" | "contentContainerStyle"
 > {
   items: readonly Item[];
-  getKey(item: Item): string | number;
+  getKey(item: NoInfer<Item>): string | number;
   renderRow(item: Item): ReactElement;
 }
 

@@ -4,9 +4,6 @@ import { useWindowDimensions } from "react-native";
 const MEAN_GLYPH_WIDTH_EM = 0.58;
 const MIN_FONT_SIZE = 11;
 
-/** The gutters plus the padding and border of one card. */
-export const CARD_INSET_WIDTH = 66;
-
 /** Returns the largest size up to `fontSize` at which `text` fits the window less `insetWidth`. */
 export function useFittedFontSize(text: string, fontSize: number, insetWidth: number): number {
   const { width } = useWindowDimensions();

@@ -2,6 +2,7 @@ import type Decimal from "decimal.js";
 
 import type { ColorName } from "./palettes";
 import { getAmountSign, type Sign } from "../domain/money";
+import { isNegativeRate } from "../domain/monthFigures";
 
 const SIGN_COLORS: Record<Sign, ColorName> = { [-1]: "negative", 0: "text", 1: "positive" };
 const HERO_SIGN_COLORS: Record<Sign, ColorName> = {
@@ -17,4 +18,8 @@ export function getSignColor(amount: Decimal): ColorName {
 
 export function getHeroSignColor(amount: Decimal): ColorName {
   return HERO_SIGN_COLORS[getAmountSign(amount)];
+}
+
+export function getRateColor(ratePct: Decimal): ColorName {
+  return isNegativeRate(ratePct) ? "negative" : "text";
 }
