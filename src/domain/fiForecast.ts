@@ -3,8 +3,8 @@ import type Decimal from "decimal.js";
 import { calculateMean, sumAmounts } from "./money";
 import type { LockedMonth } from "./month";
 import { getSnapshotMonth, type NetWorthSnapshot } from "./netWorth";
-import { findCrossingMonthIndex, projectNetWorth } from "./projection";
-import type { Allocation, Settings } from "./settings";
+import { findCrossingMonthIndex, type ProjectionInput, projectNetWorth } from "./projection";
+import type { Settings } from "./settings";
 import {
   addMonths,
   countMonthsBetween,
@@ -18,11 +18,8 @@ const AVERAGING_WINDOW_MONTH_COUNT = 12;
 const MIN_RELIABLE_MONTH_COUNT = 3;
 const MAX_SNAPSHOT_AGE_MONTH_COUNT = 3;
 
-export interface FiInput {
-  readonly netWorth: Decimal;
-  readonly monthlySaving: Decimal;
+export interface FiInput extends ProjectionInput {
   readonly fiNumber: Decimal;
-  readonly allocation: Allocation;
 }
 
 /** The user's figures that a forecast rests on. */
@@ -59,11 +56,15 @@ export function calculateFiNumber(annualSpend: Decimal, withdrawalRatePct: Decim
   return annualSpend.times(100).dividedBy(withdrawalRatePct);
 }
 
+/** `calculateMonthsToFi` for a caller that already has the projection of `input`. */
+export function findMonthsToFi(input: FiInput, balances: readonly Decimal[]): number | null {
+  const monthCount = findCrossingMonthIndex(balances, input.fiNumber);
+  return monthCount === 0 || input.monthlySaving.greaterThan(0) ? monthCount : null;
+}
+
 /** Returns the month count to FI: 0 when it is reached, null when it is not reachable. */
 export function calculateMonthsToFi(input: FiInput): number | null {
-  if (input.netWorth.greaterThanOrEqualTo(input.fiNumber)) return 0;
-  if (input.monthlySaving.lessThanOrEqualTo(0)) return null;
-  return findCrossingMonthIndex(projectNetWorth(input), input.fiNumber);
+  return findMonthsToFi(input, projectNetWorth(input));
 }
 
 export function calculateFiForecast(

@@ -1,6 +1,6 @@
 import type Decimal from "decimal.js";
 
-import { sumAmounts, ZERO } from "./money";
+import { getAmountSign, sumAmounts, ZERO } from "./money";
 import type { EntryInput, LockedMonth, LockedMonthRecord, MonthTotals } from "./month";
 
 type CashFlow = Pick<MonthTotals, "income" | "spent">;
@@ -61,4 +61,13 @@ export function appendLockedMonths(
 /** Returns whether `ratePct` is below zero once rounded to the one decimal that is displayed. */
 export function isNegativeRate(ratePct: Decimal | null): boolean {
   return ratePct !== null && ratePct.toDecimalPlaces(1).lessThan(0);
+}
+
+/** A flex delta that rounds to 0.00 is on target. */
+export function isBehindTarget({ flexDelta }: Pick<LockedMonth, "flexDelta">): boolean {
+  return getAmountSign(flexDelta) < 0;
+}
+
+export function hasContent({ income, spent }: CashFlow): boolean {
+  return !income.isZero() || !spent.isZero();
 }

@@ -21,6 +21,7 @@ export const INSIGHT_MODES = ["beginner", "expert"] as const;
 export type InsightMode = (typeof INSIGHT_MODES)[number];
 
 export const DEFAULT_WITHDRAWAL_RATE_PCT = 4;
+export const WITHDRAWAL_RATE_RANGE_PCT = { minimum: 2.5, maximum: 5, step: 0.25 };
 
 export interface Settings {
   /** ISO 4217 code. */
