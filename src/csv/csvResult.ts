@@ -50,10 +50,8 @@ export type ParsedCsv<Content> = Content & {
   readonly skippedRows: readonly SkippedRow[];
 };
 
-export type CsvResult<Role extends string, Content> =
-  | UnreadableCsv
-  | ({ readonly layout: CsvLayout<Role> } & (
-      | { readonly status: "needsColumns"; readonly message: string }
-      | CsvFailure
-      | ParsedCsv<Content>
-    ));
+export type ReadableCsv<Role extends string, Content> = { readonly layout: CsvLayout<Role> } & (
+  { readonly status: "needsColumns"; readonly message: string } | CsvFailure | ParsedCsv<Content>
+);
+
+export type CsvResult<Role extends string, Content> = UnreadableCsv | ReadableCsv<Role, Content>;

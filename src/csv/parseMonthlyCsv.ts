@@ -33,7 +33,7 @@ export interface CsvMonth extends YearMonth {
   readonly rowNumber: number;
 }
 
-interface MonthlyContent {
+export interface MonthlyContent {
   /** At least one month, consecutive and in calendar order. */
   readonly months: readonly CsvMonth[];
 }

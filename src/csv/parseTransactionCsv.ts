@@ -26,7 +26,7 @@ export interface CsvTransaction extends YearMonth {
   readonly rowNumber: number;
 }
 
-interface TransactionContent {
+export interface TransactionContent {
   /** In file order. */
   readonly transactions: readonly CsvTransaction[];
   /** Whether `isSpendingPositive` affects this file. */

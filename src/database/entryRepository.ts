@@ -63,13 +63,12 @@ export async function insertEntryRecords(
 export async function insertEntries(
   connection: DatabaseConnection,
   monthId: number,
-  inputs: readonly EntryInput[],
-  createdAt: string,
+  entries: readonly Omit<SpendEntry, "id">[],
 ): Promise<void> {
   await insertEntryRecords(
     connection,
     monthId,
-    inputs.map(({ amount, label }) => ({
+    entries.map(({ amount, label, createdAt }) => ({
       amountHundredths: toHundredths(amount),
       label,
       createdAt,

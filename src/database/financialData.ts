@@ -93,3 +93,7 @@ export async function replaceFinancialData(
     if (month.lockedAt !== null) await lockMonth(connection, monthId, month.lockedAt);
   }
 }
+
+export function getLockedMonthRecords({ months }: FinancialData): MonthRecord[] {
+  return months.filter(({ lockedAt }) => lockedAt !== null);
+}

@@ -95,3 +95,9 @@ export async function lockMonth(
     monthId,
   ]);
 }
+
+/** The schema refuses the id of a locked month. */
+export async function deleteMonth(connection: DatabaseConnection, monthId: number): Promise<void> {
+  await connection.runAsync("DELETE FROM spend_entry WHERE month_id = ?", [monthId]);
+  await connection.runAsync("DELETE FROM month WHERE id = ?", [monthId]);
+}

@@ -9,6 +9,7 @@ export async function deleteAllData(store: Store): Promise<void> {
   await store.commit(async (connection) => {
     await recreateTables(connection, ALL_TABLES);
     await insertDefaultPreferences(connection);
+    await store.services.reminders.setSchedule(null);
     return loadStoredState(connection);
   });
   // secure_delete has already zeroed the freed pages; VACUUM only returns them to the file system.

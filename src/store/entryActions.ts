@@ -24,7 +24,11 @@ export function addEntries(store: Store, inputs: readonly EntryInput[]): Promise
     for (const input of inputs) assertValid(validateEntry(input, getSettings(state).currency));
 
     const createdAt = store.services.clock.getNow().toISOString();
-    await insertEntries(connection, draft.id, inputs, createdAt);
+    await insertEntries(
+      connection,
+      draft.id,
+      inputs.map((input) => ({ ...input, createdAt })),
+    );
     const addedEntries = await selectEntries(connection, draft.id, draft.entries.at(-1)?.id);
     return {
       draft: {
