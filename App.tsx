@@ -6,6 +6,7 @@ import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-c
 import { FormatterProvider } from "./src/formatting/FormatterProvider";
 import { useAsyncValue } from "./src/hooks/useAsyncValue";
 import { RootNavigator } from "./src/navigation/RootNavigator";
+import { AppLockGate } from "./src/screens/AppLock/AppLockGate";
 import { DatabaseErrorScreen } from "./src/screens/Startup/DatabaseErrorScreen";
 import { RenderErrorBoundary } from "./src/screens/Startup/RenderErrorBoundary";
 import type { Services } from "./src/services/services";
@@ -27,11 +28,13 @@ function LoadedApp(): ReactElement {
 
   return (
     <ThemeProvider appearance={appearance}>
-      <RenderErrorBoundary>
-        <FormatterProvider {...locale} currency={currency} areAmountsHidden={areAmountsHidden}>
-          <RootNavigator />
-        </FormatterProvider>
-      </RenderErrorBoundary>
+      <AppLockGate>
+        <RenderErrorBoundary>
+          <FormatterProvider {...locale} currency={currency} areAmountsHidden={areAmountsHidden}>
+            <RootNavigator />
+          </FormatterProvider>
+        </RenderErrorBoundary>
+      </AppLockGate>
     </ThemeProvider>
   );
 }

@@ -13,7 +13,18 @@ export type RouteParameters = {
   MonthlyClose: undefined;
   Months: undefined;
   MonthDetail: YearMonth;
+  Pulse: undefined;
+  FiPlan: undefined;
+  Guide: undefined;
+  Trajectory: undefined;
+  RateCard: YearMonth;
+  Paywall: { closesOnUnlock: boolean };
   Settings: undefined;
+  About: undefined;
+  ImportMonths: undefined;
+  ImportSpending: YearMonth;
+  Backup: undefined;
+  Restore: undefined;
 };
 
 export type RouteProps<Name extends keyof RouteParameters> = StackScreenProps<

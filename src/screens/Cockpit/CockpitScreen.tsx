@@ -1,6 +1,9 @@
 import type { ReactElement } from "react";
 
-import { Screen } from "../../components/common";
+import { BackupPrompt } from "./components/BackupPrompt";
+import { RateCardRow } from "./components/RateCardRow";
+import { useReminderNavigation } from "./hooks/useReminderNavigation";
+import { ListGroup, ListRow, Screen } from "../../components/common";
 import { useStoreState } from "../../store/StoreContext";
 import { formatShortMonth } from "../../utils/formatDate";
 import { LockedMonthHero } from "../shared/LockedMonthHero";
@@ -9,11 +12,13 @@ import { FiCard } from "./components/FiCard";
 import { FirstMonthHero } from "./components/FirstMonthHero";
 import { FlexFundCard } from "./components/FlexFundCard";
 import { NavigationTiles } from "./components/NavigationTiles";
-import { NetWorthPrompt } from "./components/NetWorthPrompt";
+import { NetWorthPrompt } from "../shared/NetWorthPrompt";
 import { OverduePrompt } from "./components/OverduePrompt";
 import { RecentMonths } from "./components/RecentMonths";
+import type { RouteProps } from "../../navigation/routes";
 
-export function CockpitScreen(): ReactElement {
+export function CockpitScreen({ navigation }: RouteProps<"Cockpit">): ReactElement {
+  useReminderNavigation();
   const lastMonth = useStoreState((state) => state.lockedMonths.at(-1));
   return (
     <Screen>
@@ -32,7 +37,23 @@ export function CockpitScreen(): ReactElement {
       <NavigationTiles />
       <OverduePrompt />
       <NetWorthPrompt />
-      {lastMonth && <RecentMonths />}
+      <BackupPrompt />
+      {lastMonth ? (
+        <>
+          <RecentMonths />
+          <RateCardRow year={lastMonth.year} month={lastMonth.month} />
+        </>
+      ) : (
+        <ListGroup>
+          <ListRow
+            icon="document-text-outline"
+            iconColor="blue"
+            title="Already keep a spreadsheet?"
+            subtitle="Import your past months from a CSV"
+            onPress={() => navigation.navigate("ImportMonths")}
+          />
+        </ListGroup>
+      )}
     </Screen>
   );
 }

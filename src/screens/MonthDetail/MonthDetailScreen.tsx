@@ -1,6 +1,7 @@
 import { type ReactElement, useMemo } from "react";
 
 import {
+  Button,
   Card,
   EmptyState,
   Header,
@@ -14,7 +15,7 @@ import { useAmountFormatter } from "../../formatting/FormatterProvider";
 import type { RouteProps } from "../../navigation/routes";
 import { getLockedMonth } from "../../store/selectors";
 import { useStoreState } from "../../store/StoreContext";
-import { getSignColor } from "../../theme/getSignColor";
+import { getSignColor } from "../../theme/signColors";
 import { useTheme } from "../../theme/ThemeProvider";
 import { formatDay, formatMonth } from "../../utils/formatDate";
 import { getSpendingTitle } from "../../utils/labels";
@@ -23,10 +24,12 @@ import { LockedMonthHero } from "../shared/LockedMonthHero";
 import { useMonthEntries } from "../shared/useMonthEntries";
 import { EntryShareRow } from "./components/EntryShareRow";
 import { MonthPager } from "./components/MonthPager";
+import { useProGate } from "../shared/useProGate";
 
 export function MonthDetailScreen({ navigation, route }: RouteProps<"MonthDetail">): ReactElement {
   const { tw } = useTheme();
   const { formatSignedAmount } = useAmountFormatter();
+  const { isPro, requirePro } = useProGate();
   const month = useStoreState((state) => getLockedMonth(state, route.params));
   const today = useStoreState((state) => state.today);
   const entries = useMonthEntries(month.id);
@@ -47,7 +50,16 @@ export function MonthDetailScreen({ navigation, route }: RouteProps<"MonthDetail
           accessory={<Pill color="muted" icon="lock-closed" label="Locked" />}
         />
       }
-      footer={<MonthPager yearMonth={route.params} onChange={navigation.setParams} />}
+      footer={
+        <MonthPager yearMonth={route.params} onChange={navigation.setParams}>
+          <Button
+            variant="tinted"
+            icon="share-outline"
+            label={isPro ? "Rate Card" : "Rate Card · Pro"}
+            onPress={() => requirePro(() => navigation.navigate("RateCard", route.params))}
+          />
+        </MonthPager>
+      }
       items={largestFirst}
       getKey={({ id }) => id}
       renderRow={(entry) => <EntryShareRow entry={entry} totalSpent={month.spent} />}

@@ -24,7 +24,7 @@ export function CurrencyStepScreen({ navigation }: RouteProps<"OnboardingCurrenc
         />
       }
     >
-      <View style={tw`w-full max-w-160 flex-1 self-center px-4 pt-3.5`}>
+      <View style={tw`w-full max-w-content flex-1 self-center px-4 pt-3.5`}>
         <CurrencyList selectedCode={currency} onSelect={setCurrency}>
           <TitleBlock
             badge={<IconTile icon="cash-outline" color="blue" size="large" />}

@@ -29,7 +29,14 @@ export function WelcomeScreen({ navigation }: RouteProps<"Onboarding">): ReactEl
     <Screen
       variant="glow"
       footer={
-        <Button label="Get started" onPress={() => navigation.navigate("OnboardingCurrency")} />
+        <>
+          <Button label="Get started" onPress={() => navigation.navigate("OnboardingCurrency")} />
+          <Button
+            variant="plain"
+            label="Restore from a backup"
+            onPress={() => navigation.navigate("Restore")}
+          />
+        </>
       }
     >
       <View aria-hidden style={tw`grow items-center justify-center`}>

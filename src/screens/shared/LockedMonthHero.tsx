@@ -1,13 +1,14 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
+import { buildCashFlowStats } from "./buildCashFlowStats";
 import { TargetGapPill } from "./TargetGapPill";
 import { TARGET_RING_SIZE, TargetRing } from "./TargetRing";
 import { HeroCard, RateFigure, StatStrip, Text } from "../../components/common";
-import { CARD_INSET_WIDTH } from "../../components/common/useFittedFontSize";
 import type { LockedMonth } from "../../domain/month";
 import { isNegativeRate } from "../../domain/monthFigures";
 import { useAmountFormatter } from "../../formatting/FormatterProvider";
+import { CARD_INSET_WIDTH } from "../../theme/layout";
 import { useTheme } from "../../theme/ThemeProvider";
 
 interface LockedMonthHeroProps {
@@ -18,7 +19,7 @@ interface LockedMonthHeroProps {
 
 export function LockedMonthHero({ label, month, rateTestID }: LockedMonthHeroProps): ReactElement {
   const { tw } = useTheme();
-  const { formatAmount } = useAmountFormatter();
+  const formatter = useAmountFormatter();
   return (
     <HeroCard variant={isNegativeRate(month.ratePct) ? "negative" : "standard"}>
       <View style={tw`flex-row items-center gap-1`}>
@@ -36,14 +37,7 @@ export function LockedMonthHero({ label, month, rateTestID }: LockedMonthHeroPro
         <TargetRing ratePct={month.ratePct} targetPct={month.targetPct} />
       </View>
       <View style={tw`my-3.5 h-px bg-white/14`} />
-      <StatStrip
-        variant="hero"
-        stats={[
-          { label: "Income", value: formatAmount(month.income) },
-          { label: "Spent", value: formatAmount(month.spent) },
-          { label: "Saved", value: formatAmount(month.saving) },
-        ]}
-      />
+      <StatStrip variant="hero" stats={buildCashFlowStats(month, formatter)} />
     </HeroCard>
   );
 }

@@ -2,16 +2,21 @@ import { memo, type ReactElement } from "react";
 
 import { ListRow } from "../../components/common";
 import type { LockedMonth } from "../../domain/month";
-import { isNegativeRate } from "../../domain/monthFigures";
 import { useAmountFormatter, useNumberFormatter } from "../../formatting/FormatterProvider";
 import { useStackNavigation } from "../../navigation/routes";
+import { getRateColor } from "../../theme/signColors";
 import { formatMonth } from "../../utils/formatDate";
+
+interface LockedMonthRowProps {
+  lockedMonth: LockedMonth;
+  /** Defaults to the flex delta. */
+  subtitle?: string;
+}
 
 export const LockedMonthRow = memo(function LockedMonthRow({
   lockedMonth,
-}: {
-  lockedMonth: LockedMonth;
-}): ReactElement {
+  subtitle,
+}: LockedMonthRowProps): ReactElement {
   const navigation = useStackNavigation();
   const { formatSignedAmount } = useAmountFormatter();
   const { formatPercent } = useNumberFormatter();
@@ -20,9 +25,9 @@ export const LockedMonthRow = memo(function LockedMonthRow({
     <ListRow
       icon="lock-closed-outline"
       title={formatMonth(lockedMonth)}
-      subtitle={`${formatSignedAmount(flexDelta)} vs target`}
+      subtitle={subtitle ?? `${formatSignedAmount(flexDelta)} vs target`}
       value={formatPercent(ratePct)}
-      valueColor={isNegativeRate(ratePct) ? "negative" : "text"}
+      valueColor={getRateColor(ratePct)}
       onPress={() => navigation.navigate("MonthDetail", { year, month })}
     />
   );

@@ -1,13 +1,13 @@
 import { type ReactElement, useState } from "react";
 
-import { Banner } from "../../../components/common";
-import { hasFiDatePassed, isSnapshotStale } from "../../../domain/fiForecast";
-import { getSnapshotMonth } from "../../../domain/netWorth";
-import { getLatestSnapshot } from "../../../store/selectors";
-import type { StoreState } from "../../../store/state";
-import { useStoreState } from "../../../store/StoreContext";
-import { formatMonth } from "../../../utils/formatDate";
-import { NetWorthSheet } from "../../shared/NetWorthSheet";
+import { NetWorthSheet } from "./NetWorthSheet";
+import { Banner } from "../../components/common";
+import { hasFiDatePassed, isSnapshotStale } from "../../domain/fiForecast";
+import { getSnapshotMonth } from "../../domain/netWorth";
+import { getLatestSnapshot } from "../../store/selectors";
+import type { StoreState } from "../../store/state";
+import { useStoreState } from "../../store/StoreContext";
+import { formatMonth } from "../../utils/formatDate";
 
 function getPromptMessage(state: StoreState): string | null {
   if (hasFiDatePassed(state.forecast, state.currentMonth)) {

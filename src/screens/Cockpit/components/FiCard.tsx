@@ -1,7 +1,8 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import { Card, Pill, ProgressBar, Text } from "../../../components/common";
+import { LockEffect } from "./LockEffect";
+import { Card, Icon, Pill, ProgressBar, Text, Touchable } from "../../../components/common";
 import {
   calculateFiProgressPct,
   type ForecastBasis,
@@ -9,6 +10,7 @@ import {
 } from "../../../domain/fiForecast";
 import { countMonthsBetween } from "../../../domain/yearMonth";
 import { useAmountFormatter } from "../../../formatting/FormatterProvider";
+import { useStackNavigation } from "../../../navigation/routes";
 import { useStoreState } from "../../../store/StoreContext";
 import { useTheme } from "../../../theme/ThemeProvider";
 import { describeForecast } from "../../../utils/describeForecast";
@@ -46,33 +48,38 @@ function FiProgress({ basis }: { basis: ForecastBasis }): ReactElement {
 
 export function FiCard(): ReactElement {
   const { tw } = useTheme();
+  const navigation = useStackNavigation();
   const forecast = useStoreState((state) => state.forecast);
   const currentMonth = useStoreState((state) => state.currentMonth);
   const { headline, explanation } = describeForecast(forecast);
   const isSentence = forecast.status === "noSpending" || forecast.status === "notReachable";
   return (
-    <Card>
-      <View style={tw`flex-row items-center gap-2`}>
-        <View style={tw`flex-1 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1`}>
-          <View style={tw`max-w-full`}>
-            <Text variant="label" color="muted">
-              Financial independence
-            </Text>
-            <Text testID="fi-date" variant={isSentence ? "title" : "figure"}>
-              {headline}
-            </Text>
-            {explanation !== null && (
-              <Text variant="caption" color="muted">
-                {explanation}
+    <Touchable accessibilityHint="Opens your FI Plan" onPress={() => navigation.navigate("FiPlan")}>
+      <Card>
+        <View style={tw`flex-row items-center gap-2`}>
+          <View style={tw`flex-1 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1`}>
+            <View style={tw`max-w-full`}>
+              <Text variant="label" color="muted">
+                Financial independence
               </Text>
+              <Text testID="fi-date" variant={isSentence ? "title" : "figure"}>
+                {headline}
+              </Text>
+              {explanation !== null && (
+                <Text variant="caption" color="muted">
+                  {explanation}
+                </Text>
+              )}
+            </View>
+            {forecast.status === "projected" && (
+              <CountdownPill monthCount={countMonthsBetween(currentMonth, forecast.fiMonth)} />
             )}
           </View>
-          {forecast.status === "projected" && (
-            <CountdownPill monthCount={countMonthsBetween(currentMonth, forecast.fiMonth)} />
-          )}
+          <Icon name="chevron-forward" color="muted" size={16} />
         </View>
-      </View>
-      {"basis" in forecast && <FiProgress basis={forecast.basis} />}
-    </Card>
+        {"basis" in forecast && <FiProgress basis={forecast.basis} />}
+        <LockEffect />
+      </Card>
+    </Touchable>
   );
 }

@@ -5,6 +5,7 @@ import { type IconName, IconTile, Text, Touchable } from "../../../components/co
 import { useStackNavigation } from "../../../navigation/routes";
 import { type ColorName, PRO_BADGE_COLOR } from "../../../theme/palettes";
 import { useTheme } from "../../../theme/ThemeProvider";
+import { useProGate } from "../../shared/useProGate";
 
 interface NavigationTileProps {
   label: string;
@@ -58,6 +59,7 @@ function NavigationTile({
 export function NavigationTiles(): ReactElement {
   const { tw } = useTheme();
   const navigation = useStackNavigation();
+  const { isPro, requirePro } = useProGate();
   return (
     <View style={tw`flex-row flex-wrap gap-y-4 py-1`}>
       <NavigationTile
@@ -65,6 +67,19 @@ export function NavigationTiles(): ReactElement {
         icon="create-outline"
         color="accent"
         onPress={() => navigation.navigate("MonthlyClose")}
+      />
+      <NavigationTile
+        label="Pulse"
+        icon="pulse-outline"
+        color="violet"
+        onPress={() => navigation.navigate("Pulse")}
+      />
+      <NavigationTile
+        label="Trajectory"
+        icon="trending-up"
+        color="amber"
+        hasProBadge={!isPro}
+        onPress={() => requirePro(() => navigation.navigate("Trajectory"))}
       />
       <NavigationTile
         label="Settings"

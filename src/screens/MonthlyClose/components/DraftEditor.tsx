@@ -99,7 +99,13 @@ export function DraftEditor({ draft }: { draft: DraftMonth }): ReactElement {
         items={draft.entries}
         getKey={({ id }) => id}
         renderRow={(entry) => <DraftEntryRow entry={entry} onPress={openEditSheet} />}
-        trailingContent={<SpendingHints hasEntries={draft.entries.length > 0} />}
+        trailingContent={
+          <SpendingHints
+            year={draft.year}
+            month={draft.month}
+            hasEntries={draft.entries.length > 0}
+          />
+        }
       >
         {futureMonthMessage !== null && <Banner variant="warning" message={futureMonthMessage} />}
         <LiveRateHero

@@ -2,9 +2,9 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import { AmountField, Chip, FieldMessage, NumberField } from "../../../components/common";
-import { CARD_INSET_WIDTH } from "../../../components/common/useFittedFontSize";
 import type { LockedMonth } from "../../../domain/month";
 import { useAmountFormatter, useNumberFormatter } from "../../../formatting/FormatterProvider";
+import { CARD_INSET_WIDTH } from "../../../theme/layout";
 import { useTheme } from "../../../theme/ThemeProvider";
 import { formatAmountInput } from "../../../utils/formatAmountInput";
 import { formatMonthName } from "../../../utils/formatDate";

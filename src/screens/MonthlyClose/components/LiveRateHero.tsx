@@ -10,7 +10,7 @@ import {
   isNegativeRate,
 } from "../../../domain/monthFigures";
 import { useAmountFormatter } from "../../../formatting/FormatterProvider";
-import { getHeroSignColor } from "../../../theme/getSignColor";
+import { getHeroSignColor } from "../../../theme/signColors";
 import { useTheme } from "../../../theme/ThemeProvider";
 import { TargetGapPill } from "../../shared/TargetGapPill";
 

@@ -3,19 +3,17 @@ import type { ReactElement } from "react";
 import { Banner, Dialog, ListGroup, ListRow } from "../../../components/common";
 import { findLockWarnings } from "../../../domain/lockWarnings";
 import type { DraftMonth } from "../../../domain/month";
-import { calculateFlexDelta, calculateRatePct, isNegativeRate } from "../../../domain/monthFigures";
+import { calculateFlexDelta, calculateRatePct } from "../../../domain/monthFigures";
 import {
   useNumberFormatter,
   useUnmaskedAmountFormatter,
 } from "../../../formatting/FormatterProvider";
-import { useAsyncAction } from "../../../hooks/useAsyncAction";
-import { useStackNavigation } from "../../../navigation/routes";
-import { useServices } from "../../../services/ServicesContext";
 import { lockDraft } from "../../../store/draftActions";
 import { useStore, useStoreState } from "../../../store/StoreContext";
-import { getSignColor } from "../../../theme/getSignColor";
+import { getRateColor, getSignColor } from "../../../theme/signColors";
 import { formatMonth } from "../../../utils/formatDate";
 import { FIRST_LOCK_NOTE, LOCK_WARNING_LABELS } from "../../../utils/labels";
+import { useFinishingAction } from "../../shared/useFinishingAction";
 
 interface LockDialogProps {
   draft: DraftMonth;
@@ -24,21 +22,13 @@ interface LockDialogProps {
 
 export function LockDialog({ draft, onCancel }: LockDialogProps): ReactElement {
   const store = useStore();
-  const navigation = useStackNavigation();
-  const { haptics } = useServices();
   const lockedMonths = useStoreState((state) => state.lockedMonths);
   const currentMonth = useStoreState((state) => state.currentMonth);
   const { formatAmount, formatSignedAmount } = useUnmaskedAmountFormatter();
   const { formatPercent } = useNumberFormatter();
-  const { errorMessage, runAction } = useAsyncAction();
+  const { errorMessage, runAction } = useFinishingAction();
   const ratePct = calculateRatePct(draft);
   const flexDelta = calculateFlexDelta(draft);
-
-  async function lockMonth(): Promise<void> {
-    await lockDraft(store);
-    haptics.notifySuccess();
-    navigation.popToTop();
-  }
 
   return (
     <Dialog
@@ -46,7 +36,7 @@ export function LockDialog({ draft, onCancel }: LockDialogProps): ReactElement {
       title={`Lock ${formatMonth(draft)}?`}
       message="Locked months cannot be edited."
       cancelLabel="Keep editing"
-      confirmButton={{ label: "Lock", onPress: () => runAction(lockMonth) }}
+      confirmButton={{ label: "Lock", onPress: () => runAction(() => lockDraft(store)) }}
       errorMessage={errorMessage}
       onCancel={onCancel}
     >
@@ -59,7 +49,7 @@ export function LockDialog({ draft, onCancel }: LockDialogProps): ReactElement {
         <ListRow
           title="Savings rate"
           value={formatPercent(ratePct)}
-          valueColor={isNegativeRate(ratePct) ? "negative" : "text"}
+          valueColor={getRateColor(ratePct)}
         />
         <ListRow
           title="Flex delta"

@@ -1,0 +1,47 @@
+import { createCalendarAxis, type InsightContent, type InsightInput } from "./insightContent";
+import { createSeries } from "../../../components/charts/createSeries";
+import { calculateIncomeGrowth } from "../../../domain/insights/incomeGrowth";
+import { getAmountSign } from "../../../domain/money";
+import { getSignColor } from "../../../theme/signColors";
+import { formatPeriod, formatShortMonth } from "../../../utils/formatDate";
+
+const MAX_DISPLAYED_GROWTH_PCT = 999;
+const COMPARISONS = { [-1]: "lower than", 0: "about the same as", 1: "higher than" };
+
+export function buildIncomeGrowth({
+  months,
+  formatAmount,
+  formatCompactAmount,
+  formatPercent,
+}: InsightInput): InsightContent {
+  const { earlierMonths, recentMonths, growthPct } = calculateIncomeGrowth(months);
+  const roundedPct = growthPct.toDecimalPlaces(1);
+  const sign = getAmountSign(roundedPct);
+  return {
+    title: "Income growth",
+    headline: roundedPct.greaterThan(MAX_DISPLAYED_GROWTH_PCT)
+      ? `over ${MAX_DISPLAYED_GROWTH_PCT}%`
+      : `${sign > 0 ? "+" : ""}${formatPercent(roundedPct)}`,
+    headlineColor: getSignColor(roundedPct),
+    sentence: `Income in ${formatPeriod(recentMonths)} was ${COMPARISONS[sign]} in ${formatPeriod(earlierMonths)}.`,
+    chart: {
+      ...createCalendarAxis(recentMonths.map(({ month }) => month)),
+      formatPointTitle: (index) =>
+        `${formatShortMonth(earlierMonths[index])} and ${formatShortMonth(recentMonths[index])}`,
+      formatAxisValue: formatCompactAmount,
+      isGrouped: true,
+      series: [
+        createSeries(
+          { label: "Earlier", kind: "bar", color: "muted" },
+          earlierMonths.map(({ income }) => income),
+          formatAmount,
+        ),
+        createSeries(
+          { label: "Recent", kind: "bar", color: "blue" },
+          recentMonths.map(({ income }) => income),
+          formatAmount,
+        ),
+      ],
+    },
+  };
+}
