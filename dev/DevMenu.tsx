@@ -3,8 +3,7 @@ import { Button, Modal, Pressable, ScrollView, Text, TextInput, View } from "rea
 import tw from "twrnc";
 
 import { DATASET_NAMES } from "./datasets";
-import { DEFAULT_OPTIONS, type DevOptions } from "./devOptions";
-import { PURCHASE_OUTCOMES } from "./fakePurchaseService";
+import { DEFAULT_OPTIONS, type DevOptions, PURCHASE_OPTIONS } from "./devOptions";
 
 /** The phone's counterpart of the browser's query string. It sits outside the app's providers. */
 export function DevMenu({ onApply }: { onApply(options: DevOptions): void }): ReactElement {
@@ -61,7 +60,7 @@ export function DevMenu({ onApply }: { onApply(options: DevOptions): void }): Re
           />
           {renderChoices("dataset", [undefined, ...DATASET_NAMES])}
           {renderChoices("pro", [false, true])}
-          {renderChoices("purchase", PURCHASE_OUTCOMES)}
+          {renderChoices("purchase", PURCHASE_OPTIONS)}
           {renderChoices("failWrites", [false, true])}
           <Button title="Apply and restart" onPress={applyOptions} />
           <Button title="Close" color="gray" onPress={() => setIsOpen(false)} />

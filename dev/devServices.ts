@@ -7,10 +7,8 @@ import type { DatabaseConnection } from "../src/database/connection";
 import { createDeviceServices } from "../src/services/device/deviceServices";
 import type { Clock, Services } from "../src/services/services";
 
-const STORE_DELAY_MS = 600;
-
 // Shared between launches, so that ownership survives a restart from the dev menu.
-const purchases = createFakePurchaseService({ delayMs: STORE_DELAY_MS });
+const purchases = createFakePurchaseService();
 const deviceServices = createDeviceServices();
 
 /** Returns a clock that starts at noon on `today` and keeps running; the real one if it is invalid. */
@@ -32,18 +30,27 @@ function rejectWrites(connection: DatabaseConnection): DatabaseConnection {
 
 export function createDevServices(options: DevOptions, isBrowser: boolean): Services {
   const clock = createClock(options.today);
-  purchases.state.outcome = options.purchase;
+  if (options.purchase !== "unavailable") purchases.state.outcome = options.purchase;
+  purchases.state.delayMs = options.storeDelayMs;
   purchases.state.isOwned ||= options.pro;
 
   async function openDatabase(): Promise<DatabaseConnection> {
+    if (options.failOpen) throw new Error("open rejected: failOpen is set");
     const connection = await deviceServices.openDatabase();
-    if (options.dataset || options.pro) {
+    if (options.dataset || options.pro || options.appearance) {
       const data = options.dataset && buildDataset(options.dataset, clock.getNow());
-      await seedDatabase(connection, { data, isPro: options.pro });
+      const preferences = options.appearance && { appearance: options.appearance };
+      await seedDatabase(connection, { data, isPro: options.pro, preferences });
     }
     return options.failWrites ? rejectWrites(connection) : connection;
   }
 
   const standIns = isBrowser ? createBrowserStandIns(deviceServices) : {};
-  return { ...deviceServices, ...standIns, clock, purchases, openDatabase };
+  return {
+    ...deviceServices,
+    ...standIns,
+    clock,
+    purchases: options.purchase === "unavailable" ? null : purchases,
+    openDatabase,
+  };
 }

@@ -3,20 +3,13 @@ import { createTestDatabase } from "./testDatabase";
 import { createFakePurchaseService } from "../../dev/fakePurchaseService";
 import { createFakeReminderService } from "../../dev/fakeReminderService";
 import { seedDatabase } from "../../dev/seedDatabase";
-import { selectPreferences, updatePreferences } from "../../src/database/preferencesRepository";
 import { openStore } from "../../src/store/openStore";
 
 /** `data`, `isPro` and `preferences` seed the database; any other option replaces that service. */
 export async function createTestEnvironment({ data, isPro, preferences, ...overrides } = {}) {
   const database = await createTestDatabase();
   const { connection } = database;
-  if (data) await seedDatabase(connection, { data, isPro });
-  if (preferences) {
-    await updatePreferences(connection, {
-      ...(await selectPreferences(connection)),
-      ...preferences,
-    });
-  }
+  if (data) await seedDatabase(connection, { data, isPro, preferences });
 
   const services = {
     openDatabase: jest.fn(async () => connection),
