@@ -8,7 +8,10 @@ const ES_MODULE_PACKAGES = [
   "d3-",
   "internmap",
 ];
-const transformIgnorePatterns = [`/node_modules/(?!${ES_MODULE_PACKAGES.join("|")})`];
+const TRANSFORM_OPTIONS = {
+  transform: { "\\.m?[jt]sx?$": "babel-jest" },
+  transformIgnorePatterns: [`/node_modules/(?!${ES_MODULE_PACKAGES.join("|")})`],
+};
 
 /** `.test.tsx` files render the app, under each platform's preset. */
 function createPlatformProject(platform) {
@@ -17,7 +20,7 @@ function createPlatformProject(platform) {
     preset: `jest-expo/${platform}`,
     testMatch: ["**/*.test.tsx"],
     setupFilesAfterEnv: ["<rootDir>/test/support/setupRendering.ts"],
-    transformIgnorePatterns,
+    ...TRANSFORM_OPTIONS,
   };
 }
 
@@ -28,7 +31,7 @@ module.exports = {
       displayName: "unit",
       testMatch: ["**/*.test.ts"],
       setupFilesAfterEnv: ["<rootDir>/test/support/setupPropertyTests.ts"],
-      transformIgnorePatterns,
+      ...TRANSFORM_OPTIONS,
     },
     createPlatformProject("ios"),
     createPlatformProject("android"),

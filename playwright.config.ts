@@ -23,7 +23,10 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     locale: "en-US",
     actionTimeout: 20_000,
-    launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? findChromium() },
+    launchOptions: {
+      executablePath: process.env.CHROMIUM_PATH ?? findChromium(),
+      args: ["--disable-gpu"],
+    },
   },
   webServer: { command: `sirv dev/dist --dev --quiet --host 127.0.0.1 --port ${PORT}`, port: PORT },
   projects: [

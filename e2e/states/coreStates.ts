@@ -19,7 +19,8 @@ export const CORE_STATES = {
 
   "cockpit-empty": { data: "empty" },
   "cockpit-sample": { data: "sampleWithDraft" },
-  "cockpit-hidden": { data: "sample", buttons: ["Not now", "Hide amounts"] },
+  "cockpit-hidden": { data: "sample", buttons: ["Hide amounts"] },
+  "cockpit-backup-prompt": { options: { dataset: "three-months" } },
   "cockpit-negative": { data: "overspent" },
   "cockpit-income-one": { data: "outliers" },
   "cockpit-no-spending": { data: "noSpending" },

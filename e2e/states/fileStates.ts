@@ -58,8 +58,8 @@ export const FILE_STATES = {
     act: (app) => app.chooseFile("statement.csv", STATEMENT_CSV),
   },
 
-  "backup-intro": { data: "sample", buttons: ["Back up"] },
-  "backup-confirm": { data: "sample", buttons: ["Back up", "Save backup file"] },
+  "backup-intro": { data: "sample", buttons: ["Settings", /^Save a backup/] },
+  "backup-confirm": { data: "sample", buttons: ["Settings", /^Save a backup/, "Save backup file"] },
   "restore-damaged": buildRestoreState((app) => app.chooseFile("backup.json", "{")),
   "restore-preview": buildRestoreState(async (app) => {
     await app.chooseBackup(STATE_DATA.sampleWithDraft);

@@ -24,8 +24,8 @@ interface SheetProps {
   errorMessage?: string | null;
   /** Stays above the keyboard. */
   footer?: ReactNode;
-  /** "list" is full height and does not scroll, for children that include a `VirtualList`. */
-  variant?: "form" | "list";
+  /** The children of "list" and "search" include a `VirtualList`; "search" keeps a fixed height. */
+  variant?: "form" | "list" | "search";
   children: ReactNode;
 }
 
@@ -57,7 +57,7 @@ export function Sheet({
       <Animated.View
         style={[
           tw`mt-auto max-h-[97%] w-full max-w-content self-center rounded-t-sheet border-t border-border bg-surface`,
-          variant === "list" && tw`h-[90%]`,
+          variant === "search" && tw`h-[90%]`,
           { paddingBottom: insets.bottom },
           offsetStyle,
         ]}
@@ -73,8 +73,8 @@ export function Sheet({
             </View>
           </View>
         </GestureDetector>
-        {variant === "list" ? (
-          <View style={tw`flex-1 gap-3 px-4 pb-3`}>{children}</View>
+        {variant !== "form" ? (
+          <View style={tw`shrink grow gap-3 px-4 pb-3`}>{children}</View>
         ) : (
           <ScrollView
             keyboardShouldPersistTaps="handled"

@@ -22,13 +22,13 @@ export function TitleBlock({ badge, titleLines, message }: TitleBlockProps): Rea
   // Letters are narrower than the digits that the fit assumes, which leaves room for the gutters.
   const fontSize = useFittedFontSize(longestLine, TYPE_SCALE.headline.fontSize, 0);
   return (
-    <View style={tw`items-center gap-3.5`}>
+    <View style={tw`items-center gap-3.5 pb-2`}>
       {badge}
       <Text role="heading" variant="headline" style={[tw`text-center`, { fontSize }]}>
         {titleLines.join("\n")}
       </Text>
       {message !== undefined && (
-        <Text color="secondary" style={tw`max-w-84 text-center`}>
+        <Text color="secondary" style={tw`max-w-80 text-center`}>
           {message}
         </Text>
       )}

@@ -95,7 +95,7 @@ export function MonthDetailScreen({ navigation, route }: RouteProps<"MonthDetail
           ]}
         />
         <Text variant="caption" color="muted">
-          What you saved above or below target, and its running total.
+          Your gap to target, and its running total.
         </Text>
       </Card>
       <SectionHeader title={getSpendingTitle(largestFirst.length)} />

@@ -1,13 +1,14 @@
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 
-import { Button, IconTile, ScreenFrame, TitleBlock } from "../../components/common";
+import { Button, ScreenFrame } from "../../components/common";
 import type { RouteProps } from "../../navigation/routes";
 import { getDisplayCurrency } from "../../store/selectors";
 import { useStoreState } from "../../store/StoreContext";
 import { useTheme } from "../../theme/ThemeProvider";
 import { CurrencyList } from "../shared/CurrencyList";
 import { StepHeader } from "./components/StepHeader";
+import { StepTitle } from "./components/StepTitle";
 
 export function CurrencyStepScreen({ navigation }: RouteProps<"OnboardingCurrency">): ReactElement {
   const { tw } = useTheme();
@@ -26,9 +27,10 @@ export function CurrencyStepScreen({ navigation }: RouteProps<"OnboardingCurrenc
     >
       <View style={tw`w-full max-w-content flex-1 self-center px-4 pt-3.5`}>
         <CurrencyList selectedCode={currency} onSelect={setCurrency}>
-          <TitleBlock
-            badge={<IconTile icon="cash-outline" color="blue" size="large" />}
-            titleLines={["Your currency"]}
+          <StepTitle
+            icon="cash-outline"
+            iconColor="blue"
+            title="Your currency"
             message="Choose the one you are paid in. Every amount is shown in it."
           />
         </CurrencyList>

@@ -1,12 +1,13 @@
 import type { ReactElement } from "react";
 
-import { Button, IconTile, Screen, TitleBlock } from "../../components/common";
+import { Button, Screen } from "../../components/common";
 import { FormatterProvider } from "../../formatting/FormatterProvider";
 import type { RouteProps } from "../../navigation/routes";
 import { useStoreState } from "../../store/StoreContext";
 import { NetWorthFields } from "../shared/NetWorthFields";
 import { useNetWorthForm } from "../shared/useNetWorthForm";
 import { StepHeader } from "./components/StepHeader";
+import { StepTitle } from "./components/StepTitle";
 
 export function NetWorthStepScreen({
   navigation,
@@ -28,9 +29,10 @@ export function NetWorthStepScreen({
       header={<StepHeader stepNumber={2} />}
       footer={<Button label="Continue" onPress={openNextStep} />}
     >
-      <TitleBlock
-        badge={<IconTile icon="wallet-outline" size="large" />}
-        titleLines={["Your net worth"]}
+      <StepTitle
+        icon="wallet-outline"
+        iconColor="accent"
+        title="Your net worth"
         message="Savings and investments, minus debts. A rough figure is fine: you can update it any time."
       />
       <FormatterProvider {...locale} currency={currency} areAmountsHidden={false}>

@@ -1,7 +1,7 @@
 import Decimal from "decimal.js";
 import type { ReactElement } from "react";
 
-import { Button, IconTile, Screen, TitleBlock } from "../../components/common";
+import { Button, Screen } from "../../components/common";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
 import type { RouteProps } from "../../navigation/routes";
 import { completeOnboarding } from "../../store/settingsActions";
@@ -9,6 +9,7 @@ import { useStore } from "../../store/StoreContext";
 import { TargetFields } from "../shared/TargetFields";
 import { useTargetForm } from "../shared/useTargetForm";
 import { StepHeader } from "./components/StepHeader";
+import { StepTitle } from "./components/StepTitle";
 
 const SUGGESTED_TARGET_PCT = 40;
 
@@ -36,10 +37,11 @@ export function TargetStepScreen({ route }: RouteProps<"OnboardingTarget">): Rea
         <Button label="Finish" isDisabled={!field.amount} onPress={() => runAction(saveAnswers)} />
       }
     >
-      <TitleBlock
-        badge={<IconTile icon="flag-outline" color="amber" size="large" />}
-        titleLines={["Your savings target"]}
-        message="The share of take-home pay you aim to keep. Each month starts with it, and you can change it."
+      <StepTitle
+        icon="flag-outline"
+        iconColor="amber"
+        title="Your savings target"
+        message="The share of take-home pay you aim to keep. You can change it for any month."
       />
       <TargetFields field={field} />
     </Screen>

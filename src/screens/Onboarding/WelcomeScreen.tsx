@@ -54,7 +54,7 @@ export function WelcomeScreen({ navigation }: RouteProps<"Onboarding">): ReactEl
         titleLines={["Know what you keep.", "See when you're free."]}
         message="Close each month in a minute. Keeprate turns your savings rate into the date work becomes optional."
       />
-      <Card style={tw`mt-2 gap-2.5`}>
+      <Card style={tw`gap-2.5`}>
         {PRIVACY_STATEMENTS.map((statement) => (
           <View key={statement} style={tw`flex-row items-center gap-2.5`}>
             <Icon name="checkmark-circle" color="accent" size={18} />

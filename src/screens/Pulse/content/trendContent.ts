@@ -97,7 +97,7 @@ export function buildIncomeTrajectory(input: TrendInput): InsightContent {
   return {
     title: "Income trajectory",
     headline: formatAmount(meanIncome),
-    sentence: `${formatMonthName(lastMonth.month)} ${comparison[getAmountSign(difference)]} this average of ${months.length} months.`,
+    sentence: `${formatMonthName(lastMonth.month)} ${comparison[getAmountSign(difference)]} your average for these ${months.length} months.`,
     chart: buildAmountChart(
       input,
       "income",

@@ -34,7 +34,7 @@ export function CurrencySheet({ onClose }: { onClose(): void }): ReactElement {
 
   return (
     <Sheet
-      variant="list"
+      variant="search"
       title="Currency"
       errorMessage={errorMessage}
       footer={confirmation}

@@ -46,9 +46,7 @@ export function SavingsRateLever({ scenario, onChange }: SavingsRateLeverProps):
         maximumValue={MAX_TARGET_PCT}
         step={1}
         value={thumbPct}
-        onValueChange={(savingsRatePct) =>
-          savingsRatePct !== thumbPct && onChange({ savingsRatePct })
-        }
+        onValueChange={(savingsRatePct) => onChange({ savingsRatePct })}
         minimumTrackTintColor={palette.accent}
         maximumTrackTintColor={palette.inputBorder}
         thumbTintColor={colorScheme === "dark" ? palette.text : palette.accent}
