@@ -1,7 +1,7 @@
 import { roundAmount } from "../domain/money";
 import type { LockedMonth } from "../domain/month";
 
-const HEADER = "year,month,income,target_pct,spent,actual_rate,flex_delta,flex_fund";
+export const EXPORT_HEADER = "year,month,income,target_pct,spent,actual_rate,flex_delta,flex_fund";
 
 function buildRow(month: LockedMonth): string {
   const figures = [
@@ -20,5 +20,5 @@ function buildRow(month: LockedMonth): string {
 
 /** Every cell is a plain number, so nothing needs quoting. */
 export function buildMonthsCsv(lockedMonths: readonly LockedMonth[]): string {
-  return `${[HEADER, ...lockedMonths.map(buildRow)].join("\n")}\n`;
+  return `${[EXPORT_HEADER, ...lockedMonths.map(buildRow)].join("\n")}\n`;
 }

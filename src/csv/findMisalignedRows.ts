@@ -1,14 +1,7 @@
+import { isSplitAmount } from "./checkSplitAmounts";
 import type { RowProblem } from "./csvProblems";
 import { countFilledCells, type CsvRow } from "./csvRow";
 import { isAmount } from "./parseCsvAmount";
-
-/** Whether two adjacent cells look like the halves of an unquoted "1,234.56". */
-function hasSplitAmount(cells: readonly string[]): boolean {
-  return cells.some(
-    (cell, index) =>
-      /^\D{0,2}\d{1,3}$/.test(cell) && /^\d{3}(?:\.\d\d?)?$/.test(cells[index + 1] ?? ""),
-  );
-}
 
 /**
  * Reports the rows in which an unquoted delimiter may have shifted values into other columns.
@@ -19,9 +12,10 @@ export function findMisalignedRows(
   expectedCellCount: number,
   labelIndex?: number,
 ): RowProblem[] {
-  function isMisaligned({ cells }: CsvRow): boolean {
+  function isMisaligned(row: CsvRow): boolean {
+    const { cells } = row;
     if (cells.length <= expectedCellCount) return false;
-    if (hasSplitAmount(cells)) return true;
+    if (cells.some((_, index) => isSplitAmount(row, index))) return true;
     const endsInLabel = labelIndex === expectedCellCount - 1 && !isAmount(cells[labelIndex]);
     return !endsInLabel && countFilledCells(cells.slice(expectedCellCount)) > 0;
   }

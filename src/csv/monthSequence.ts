@@ -9,12 +9,24 @@ import { formatMonth } from "../utils/formatDate";
 
 type NumberedMonth = YearMonth & { readonly rowNumber: number };
 
+function collectOrdinals(months: readonly (YearMonth | null)[]): Set<number> {
+  return new Set(months.filter((month) => month !== null).map(getMonthOrdinal));
+}
+
+/** Counts the runs of missing months between the earliest and the latest of `months`. */
+export function countMonthGaps(months: readonly (YearMonth | null)[]): number {
+  return countOrdinalGaps(collectOrdinals(months));
+}
+
+function countOrdinalGaps(ordinals: ReadonlySet<number>): number {
+  return [...ordinals].filter((ordinal) => !ordinals.has(ordinal + 1)).length - 1;
+}
+
 /** Returns 0 when `months` are consecutive in some order. A duplicate outweighs a gap. */
 export function scoreMonthSequence(months: readonly (YearMonth | null)[]): number {
-  const ordinals = new Set(months.filter((month) => month !== null).map(getMonthOrdinal));
+  const ordinals = collectOrdinals(months);
   const duplicateCount = months.length - ordinals.size;
-  const gapCount = [...ordinals].filter((ordinal) => !ordinals.has(ordinal + 1)).length - 1;
-  return 2 * duplicateCount + gapCount;
+  return 2 * duplicateCount + countOrdinalGaps(ordinals);
 }
 
 function describeBreak(previous: NumberedMonth, next: NumberedMonth): string {

@@ -1,4 +1,6 @@
+import { EXPORT_HEADER } from "./buildMonthsCsv";
 import type { ColumnMapping } from "./csvResult";
+import { FIGURE_HEADERS, findFigureColumns } from "./findFigureColumns";
 import { findBestColumns, getHeaderKey, rankHeaders } from "./matchHeaders";
 import type { ColumnCandidates, CsvSchema } from "./parseCsv";
 import { isDate } from "./parseCsvDate";
@@ -28,48 +30,13 @@ const ROLE_HEADERS = {
     "month number, month no, mo, mth, period start, start date",
   ),
   year: rankHeaders("year, yr, yyyy, calendar year"),
-  // "Net income" ties with "Income", because many reports use it for income minus spending.
-  income: rankHeaders(
-    `income, incomes, total income, income total, actual income, income actual, income amount,
-     net income, income net, total net income, after tax income, income after tax, post tax income,
-     take home, take home pay, take home income, total take home, income take home`,
-    "net pay, net salary, net earnings, net wages",
-    "earnings, total earnings, earned, money in, cash in, total in, in, inflow, inflows, incoming, revenue",
-    "salary, pay, paycheck, paycheque, wages",
-    "gross income, income gross, gross pay, gross salary",
-  ),
-  spent: rankHeaders(
-    `total spent, total spend, total spending, total expenses, total expense, total expenditure,
-     total outgoings, spending total, expenses total`,
-    `spent, spend, spending, spendings, expenses, expense, expenditure, expenditures, outgoings,
-     amount spent, actual spending, actual spend, actual expenses, spending actual, expenses actual`,
-    "money out, cash out, total out, out, outflow, outflows, outgoing, costs, total costs, living expenses, living costs",
-  ),
-  target: rankHeaders(
-    `target %, target rate, target rate %, target savings rate, target savings rate %, goal %,
-     savings rate target, savings rate target %, savings rate goal, savings target %, savings goal %`,
-    "target, savings target, target savings, goal, savings goal",
-  ),
+  ...FIGURE_HEADERS,
 };
 
-/** Beside one of these, a column such as "Salary" may not be the whole take-home income. */
-const OTHER_INCOME_KEY = /income$|^net$|takehome|^bonus/;
-
-const EXPORT_HEADER_KEY = getHeaderKey(
-  "year,month,income,target_pct,spent,actual_rate,flex_delta,flex_fund",
-);
+const EXPORT_HEADER_KEY = getHeaderKey(EXPORT_HEADER);
 
 export function isKeeprateExport({ headerKeys }: CsvTable): boolean {
   return headerKeys.join("") === EXPORT_HEADER_KEY;
-}
-
-function findIncomeColumns({ headerKeys }: CsvTable): number[] {
-  const indexes = findBestColumns(headerKeys, ROLE_HEADERS.income);
-  if (indexes.length !== 1 || ROLE_HEADERS.income.get(headerKeys[indexes[0]]) === 0) return indexes;
-  const otherIndex = headerKeys.findIndex(
-    (key) => OTHER_INCOME_KEY.test(key) && !ROLE_HEADERS.income.has(key),
-  );
-  return otherIndex === -1 ? indexes : [...indexes, otherIndex];
 }
 
 /** Without a year column, a column of full dates wins over one of month names or numbers. */
@@ -84,9 +51,7 @@ function findCandidates(table: CsvTable): ColumnCandidates<MonthlyRole> {
   return {
     date: findDateColumns(table, year.length > 0),
     year,
-    income: findIncomeColumns(table),
-    spent: findBestColumns(table.headerKeys, ROLE_HEADERS.spent),
-    target: findBestColumns(table.headerKeys, ROLE_HEADERS.target),
+    ...findFigureColumns(table),
   };
 }
 
@@ -113,6 +78,10 @@ function validateMapping(mapping: ColumnMapping<MonthlyRole>, table: CsvTable): 
 export const MONTHLY_SCHEMA: CsvSchema<MonthlyRole> = {
   roleLabels: MONTHLY_ROLE_LABELS,
   roleHeaders: ROLE_HEADERS,
+  ambiguityInstructions: {
+    income: "Keeprate needs one column with your total income. Choose it, or add it to the file.",
+    spent: "Keeprate needs one column with your total spending. Choose it, or add it to the file.",
+  },
   findCandidates,
   validateMapping,
 };

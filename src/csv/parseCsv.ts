@@ -10,6 +10,8 @@ export type ColumnCandidates<Role extends string> = Record<Role, readonly number
 export interface CsvSchema<Role extends string> {
   readonly roleLabels: Readonly<Record<Role, string>>;
   readonly roleHeaders: Readonly<Record<Role, HeaderRanks>>;
+  /** Replaces the default instruction for a role that has several candidates. */
+  readonly ambiguityInstructions?: Readonly<Partial<Record<Role, string>>>;
   findCandidates(table: CsvTable): ColumnCandidates<Role>;
   validateMapping(mapping: ColumnMapping<Role>, table: CsvTable): ValidationMessage;
 }
@@ -35,7 +37,8 @@ function detectMapping<Role extends string>(
     if (indexes.length === 1) mapping[role] = indexes[0];
     if (indexes.length > 1) {
       const [first, second] = indexes.map((index) => quoteCell(table.columns[index].name));
-      message ??= `${schema.roleLabels[role]} could be ${first} or ${second}. Choose the column to use.`;
+      const instruction = schema.ambiguityInstructions?.[role] ?? "Choose the column to use.";
+      message ??= `${schema.roleLabels[role]} could be ${first} or ${second}. ${instruction}`;
     }
   }
   return { mapping, message };

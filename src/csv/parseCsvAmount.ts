@@ -23,12 +23,18 @@ const DASH_FRACTION = /(\d)[.,]--?$/;
 const SEPARATOR = /[.,]/;
 /** A last separator that cannot be grouping, because it is not followed by exactly 3 digits. */
 const FRACTION = /([.,])(?:\d{0,2}|\d{4,})$/;
+const NUMBER_CHARACTERS = /[-+\d\s.,()'\u2013\u2014\u2019\u2212]+/g;
 
 /** Returns the direction that a leading or trailing "CR" or "DR" states, or null. */
 export function findDirectionMarker(cell: string): Direction | null {
   const marker = DIRECTION_MARKER.exec(cell)?.[0];
   if (marker === undefined) return null;
   return /cr/i.test(marker) ? "credit" : "debit";
+}
+
+/** Returns the currency symbol or code of a well-formed amount `cell`, or "" when it has none. */
+export function getCurrencySign(cell: string): string {
+  return cell.replace(DIRECTION_MARKER, "$1").replace(NUMBER_CHARACTERS, "");
 }
 
 function normalizeAmountText(cell: string): string {

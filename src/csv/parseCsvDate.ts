@@ -95,7 +95,7 @@ function parseCompactDate(digits: string): DateCandidates {
   if (digits.length === 6) return /^(?:19|20)/.test(digits) ? createUnambiguousDate(date) : NO_DATE;
   if (date !== null) return createUnambiguousDate(date);
   const match = /^(\d\d)(\d\d)((?:19|20)\d\d)$/.exec(digits);
-  return match ? parseThreeFields(match.slice(1), digits) : NO_DATE;
+  return match ? parseThreeFields(match.slice(1)) : NO_DATE;
 }
 
 function parseTwoFields([first, second]: readonly string[], text: string): DateCandidates {
@@ -109,14 +109,14 @@ function parseTwoFields([first, second]: readonly string[], text: string): DateC
   return { dayFirst: date, monthFirst: date, yearFirst: createDate(first, second) };
 }
 
-function parseThreeFields([first, second, third]: readonly string[], text: string): DateCandidates {
+function parseThreeFields([first, second, third]: readonly string[]): DateCandidates {
   if (isFullYear(first)) return createUnambiguousDate(createDate(first, second, third));
   if (isWord(first)) return createUnambiguousDate(createDate(third, first, second));
   if (isWord(second)) return createUnambiguousDate(createDate(third, second, first));
   return {
     dayFirst: createDate(third, second, first),
     monthFirst: createDate(third, first, second),
-    yearFirst: /^\d\d-\d\d-\d\d$/.test(text) ? createDate(first, second, third) : null,
+    yearFirst: isFullYear(third) ? null : createDate(first, second, third),
   };
 }
 
@@ -132,7 +132,7 @@ export function parseCsvDate(cell: string): DateCandidates {
   const fields = DATE_CHARACTERS.test(text) ? (text.match(FIELD) ?? []) : [];
   if (fields.length === 1) return parseCompactDate(text);
   if (fields.length === 2) return parseTwoFields(fields, text);
-  return fields.length === 3 ? parseThreeFields(fields, text) : NO_DATE;
+  return fields.length === 3 ? parseThreeFields(fields) : NO_DATE;
 }
 
 export function isDate(cell: string): boolean {

@@ -82,15 +82,45 @@ describe("columns", () => {
 
   it.each([
     ["Income", "Net income"],
+    ["Salary", "Net Income"],
+    ["Revenue", "Net Income"],
+    ["Gross income", "Net income"],
+    ["Sales", "Net income"],
     ["Salary", "Other income"],
+    ["Salary", "Partner salary"],
+    ["Net pay", "Dividends"],
+    ["My income", "Partner income"],
   ])("asks whether income is %j or %j", (first, second) => {
     expect(parseMonthlyCsv(`Month,${first},Expenses,${second}\n2025-01,9,5,4`).message).toBe(
-      `Income could be “${first}” or “${second}”. Choose the column to use.`,
+      `Income could be “${first}” or “${second}”. Keeprate needs one column with your total income. Choose it, or add it to the file.`,
     );
   });
 
+  it.each([
+    ["Living expenses", "Other expenses"],
+    ["Living expenses", "Rent"],
+    ["Expenses", "Other expenses"],
+    ["Rent", "Groceries"],
+  ])("asks for total spending in place of %j and %j", (first, second) => {
+    expect(parseMonthlyCsv(`Month,Income,${first},${second}\n2025-01,9,5,2`).message).toBe(
+      `Spending could be “${first}” or “${second}”. Keeprate needs one column with your total spending. Choose it, or add it to the file.`,
+    );
+  });
+
+  it.each([
+    ["Salary,Other income,Total income,Expenses", "4000,1000,5000,3000"],
+    ["Income,Rent,Other expenses,Total expenses", "5000,1000,2000,3000"],
+    ["Salary,Dividends,Income,Rent,Expenses", "4000,1000,5000,1000,3000"],
+    ["Salary,Living expenses,Savings,Savings rate,Notes", "5000,3000,2000,40%,Moved"],
+    ["Gross pay,Income tax,Net pay,Expenses", "7000,2000,5000,3000"],
+    ["Gross income,Net income,Expenses", "8000,5000,3000"],
+    ["Gross income,Expenses,Net income", "7000,3000,5000"],
+  ])("finds the totals among %j", (header, row) => {
+    expect(listMonths(`Month,${header}\n2025-01,${row}`)).toEqual(["2025-1 5000 3000"]);
+  });
+
   it("replaces the whole detected mapping with a given one", () => {
-    const result = parseMonthlyCsv("Month,Income,Spent,Goal\n2025-01,9,5,2000", { mapping });
+    const result = parseMonthlyCsv("Month,Income,Spent,Goal\n2025-01,9,5,40", { mapping });
 
     expect(result.months[0].targetPct).toBeNull();
   });
@@ -132,8 +162,57 @@ describe("ambiguous values", () => {
     expect(listMonths(`${HEADER}2025-01,"$4,000","$2,500"`)).toEqual(["2025-1 4000 2500"]);
   });
 
+  it.each([
+    ["3/1/25", "4/1/25"],
+    ["01.03.25", "01.04.25"],
+    ["31/03/25", "30/04/25"],
+    ["25/03/31", "25/04/30"],
+  ])("reads %j and %j as March and April 2025", (first, second) => {
+    expect(listMonths(`${HEADER}${first},9,5\n${second},9,5`)).toEqual([
+      "2025-3 9 5",
+      "2025-4 9 5",
+    ]);
+  });
+
+  it("asks whether a two-digit year comes first", () => {
+    expect(parseMonthlyCsv(`${HEADER}26/01/01,9,5\n26/02/01,9,5`).question.options).toEqual([
+      { value: "dayFirst", label: "26 January 2001" },
+      { value: "yearFirst", label: "1 January 2026" },
+    ]);
+  });
+
   it("asks for the date order when both orders give one row a month", () => {
     expect(parseMonthlyCsv(`${HEADER}3/1/25,9,5`).question.key).toBe("dateOrder");
+  });
+});
+
+describe("an unquoted comma in a row that omits its last cell", () => {
+  const prefix = "Month,Income,Expenses,Notes\n2026-10,";
+
+  it.each([
+    ["4,000,2500", "4,000"],
+    ["4,200,2500", "4,200"],
+    ["4000,2,500", "2,500"],
+  ])("asks whether %j contains the amount %j", (cells, amount) => {
+    expect(parseMonthlyCsv(prefix + cells).question.prompt).toBe(
+      `Is “${amount}” in row 2 one amount?`,
+    );
+  });
+
+  it("reports a confirmed split", () => {
+    const result = parseMonthlyCsv(`${prefix}4,000,2500`, { answers: { splitAmount: "single" } });
+
+    expect(result.problems[0]).toMatch(/^Row 2: the comma splits “4,000” into two cells/);
+  });
+
+  it("keeps values that are confirmed as separate", () => {
+    expect(listMonths(`${prefix}900,500,12`, { answers: { splitAmount: "separate" } })).toEqual([
+      "2026-10 900 500",
+    ]);
+  });
+
+  it("does not ask about three-digit amounts beside a text note", () => {
+    expect(listMonths(`${prefix}900,500,Moved`)).toEqual(["2026-10 900 500"]);
   });
 });
 
@@ -178,6 +257,16 @@ describe("targets", () => {
     );
 
     expect(listTargets(result)).toEqual([0.5]);
+  });
+
+  it.each(["1500", "1.500", "50 €"])("ignores a savings goal of %j, which is money", (goal) => {
+    const result = parseMonthlyCsv(`Month;Income;Spent;Savings goal\n2025-01;4000,50;2500;${goal}`);
+
+    expect(listTargets(result)).toEqual([null]);
+  });
+
+  it("reports a mistyped target among percentages", () => {
+    expect(parseTargets("400", "40").problems[0]).toMatch(/^Row 2, Target: “400” is out of range/);
   });
 
   it("reports a target above the limit", () => {

@@ -1,5 +1,6 @@
 import type Decimal from "decimal.js";
 
+import { checkSplitAmounts } from "./checkSplitAmounts";
 import { findFailure, sortByRowNumber } from "./csvProblems";
 import type {
   ColumnMapping,
@@ -78,6 +79,9 @@ function parseMonths(
   const figures = readMonthFigures(table, rows, mapping, answers);
   const failure =
     findFailure([{ problems: misalignedRows }]) ??
+    findFailure([
+      checkSplitAmounts(table, selection.rows, [mapping.income, mapping.spent], answers),
+    ]) ??
     findFailure([dates, figures.income, figures.spent, figures.target]) ??
     findFailure([{ problems: findSequenceProblems(rows) }]);
   if (failure) return failure;

@@ -49,6 +49,9 @@ describe("layouts", () => {
       Monzo: `Date,Time,Type,Name,Amount,Currency,Local amount,Local currency,Money Out,Money In
       02/03/2025,12:01:09,Card payment,Cafe,-12.50,GBP,-15.00,EUR,-12.50,
       14/03/2025,09:00:00,Faster payment,Employer,900.00,GBP,900.00,GBP,,900.00`,
+      ING: `Date,Name / Description,Account,Counterparty,Code,Debit/credit,Amount (EUR)
+      20250302,Cafe,NL01INGB0001,NL02RABO0002,BA,Debit,"12,50"
+      20250314,Employer,NL01INGB0001,NL03ABNA0003,OV,Credit,"900,00"`,
       "a statement with title rows": `Account,12-345
       Available balance,987.50
 
@@ -150,6 +153,29 @@ describe("fees and currencies", () => {
     ]);
   });
 
+  it.each([
+    ["Amount", ["-25.00 USD", "-9000 JPY"]],
+    ["Amount", ["-$25.00", "(€30.00)"]],
+    ["Debit,Credit", ["$25.00,$0.00", "$0.00,€30.00"]],
+    ["Amount,Currency", ["-25,usd", "-9000,jpy"]],
+  ])("asks for the currency under %j with the rows %j", (header, rows) => {
+    expect(parseRows(header, rows).question.key).toBe("currency");
+  });
+
+  it("keeps only the amounts that carry the chosen currency code", () => {
+    const result = parseRows("Amount", ["-25.00 USD", "-9000 JPY"], {
+      answers: { currency: "USD" },
+    });
+
+    expect(listAmounts(result)).toEqual([-25]);
+  });
+
+  it("does not read the suffix of an unreadable amount as a currency", () => {
+    expect(parseRows("Amount", ["-$25", "-5k"]).problems).toEqual([
+      "Row 3, Amount: “-5k” isn't a number.",
+    ]);
+  });
+
   it("asks which of several currencies to import", () => {
     expect(parseRows("Amount,Currency", ["-12,EUR", "-900,JPY"]).question.key).toBe("currency");
   });
@@ -189,6 +215,26 @@ describe("dates", () => {
     expect(listTransactions(`${HEADER}03/03/2025,Cafe,-5`)).toEqual(["2025-3-3 -5 Cafe"]);
   });
 
+  it("asks whether a two-digit year comes first", () => {
+    expect(parseTransactionCsv(`${HEADER}26/12/15,Cafe,-5`).question.options).toEqual([
+      { value: "dayFirst", label: "26 December 2015" },
+      { value: "yearFirst", label: "15 December 2026" },
+    ]);
+  });
+
+  it("does not read the days of one month as years", () => {
+    expect(listTransactions(`${HEADER}02/03/25,Cafe,-5\n14/03/25,Shop,-6`)).toEqual([
+      "2025-3-2 -5 Cafe",
+      "2025-3-14 -6 Shop",
+    ]);
+  });
+
+  it("reports an impossible day that would be a valid year", () => {
+    const { problems } = parseTransactionCsv(`${HEADER}14/02/25,Cafe,-5\n30/02/25,Shop,-6`);
+
+    expect(problems).toEqual([expect.stringMatching(/^Row 3, Date: “30\/02\/25”/)]);
+  });
+
   it("reports a date in another order than the rest", () => {
     const { problems } = parseTransactionCsv(`${HEADER}14/03/2025,Cafe,-5\n03/15/2025,Shop,-6`);
 
@@ -213,6 +259,33 @@ describe("rows and labels", () => {
     ["End of statement", "Heading or note"],
   ])("skips the row %j as %j", (row, reason) => {
     expect(parseTransactionCsv(text + row).skippedRows).toEqual([{ rowNumber: 3, reason }]);
+  });
+
+  it("counts a payment once when it is listed as pending and as completed", () => {
+    expect(listAmounts(parseRows("Amount,Status", ["-5,Pending", "-5,Completed"]))).toEqual([-5]);
+  });
+
+  it("explains a row with a pending status", () => {
+    expect(parseRows("Amount,State", ["-5,PENDING", "-6,COMPLETED"]).skippedRows).toEqual([
+      { rowNumber: 2, reason: "Still pending" },
+    ]);
+  });
+
+  it("uses the description when the payee is empty", () => {
+    const { transactions } = parseRows("Payee,Memo,Description,Amount", [
+      "Cafe,,CAFE 42,-5",
+      ",Food,TESCO,-6",
+    ]);
+
+    expect(transactions.map(({ label }) => label)).toEqual(["Cafe", "TESCO"]);
+  });
+
+  it("reads no label when the mapping has no label column", () => {
+    const { transactions } = parseRows("Payee,Amount", ["Cafe,-5"], {
+      mapping: { date: 0, amount: 2 },
+    });
+
+    expect(transactions[0].label).toBeNull();
   });
 
   it("joins a continuation row to the label above it", () => {

@@ -1,5 +1,6 @@
 import type Decimal from "decimal.js";
 
+import { checkSplitAmounts } from "./checkSplitAmounts";
 import { findFailure, sortByRowNumber } from "./csvProblems";
 import type { CsvFailure, CsvOverrides, CsvResult, ParsedCsv } from "./csvResult";
 import { findMisalignedRows } from "./findMisalignedRows";
@@ -49,7 +50,10 @@ function parseTransactions(
 ): ParsedCsv<TransactionContent> | CsvFailure {
   const { mapping, answers } = options;
   const selection = selectTransactionRows(table, mapping);
-  const currencySelection = selectCurrencyRows(table, selection.rows, answers);
+  const amountIndexes = [mapping.amount, mapping.debit, mapping.credit].filter(
+    (index) => index !== undefined,
+  );
+  const currencySelection = selectCurrencyRows(table, selection.rows, amountIndexes, answers);
   const { rows } = currencySelection;
   if (rows.length === 0) return { status: "invalid", problems: [NO_TRANSACTIONS_MESSAGE] };
 
@@ -57,7 +61,9 @@ function parseTransactions(
   const dates = readDateColumn(rows, table.columns, answers);
   const amounts = readTransactionAmounts(table, rows, options);
   const failure =
-    findFailure([{ problems: misalignedRows }, currencySelection]) ?? findFailure([dates, amounts]);
+    findFailure([{ problems: misalignedRows }, currencySelection]) ??
+    findFailure([checkSplitAmounts(table, rows, amountIndexes, answers)]) ??
+    findFailure([dates, amounts]);
   if (failure) return failure;
 
   const transactions: CsvTransaction[] = [];

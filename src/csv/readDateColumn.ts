@@ -1,6 +1,7 @@
 import { type ColumnResult, createCellProblem, quoteCell } from "./csvProblems";
 import type { CsvAnswers, CsvColumn, CsvQuestion } from "./csvResult";
 import type { CsvRow } from "./csvRow";
+import { countMonthGaps } from "./monthSequence";
 import {
   type CsvDate,
   DATE_ORDERS,
@@ -21,6 +22,7 @@ export interface DatedRow extends CsvRow {
 type DateScorer = (dates: readonly (CsvDate | null)[]) => number;
 
 const QUESTION_KEY = "dateOrder";
+const YEAR_LAST_ORDERS: readonly DateOrder[] = ["dayFirst", "monthFirst"];
 /** A spreadsheet's day count, whose epoch (1900 or 1904) the file does not state. */
 const SERIAL_DATE = /^\d{5}(?:[.,]\d+)?$/;
 
@@ -61,6 +63,28 @@ function selectDistinctOrders(
   );
 }
 
+/**
+ * Almost every dd/mm/yy date is also a valid yy/mm/dd date. That reading is rejected when every
+ * date starts with "01", or when it leaves more gaps than an order that reads half of the `rows`.
+ */
+function isYearFirstPlausible(rows: readonly DatedRow[]): boolean {
+  if (rows.every((row) => row.dateCandidates.dayFirst?.day === 1)) return false;
+  const gapCount = countMonthGaps(rows.map((row) => row.dateCandidates.yearFirst));
+  return YEAR_LAST_ORDERS.map((order) => rows.map((row) => row.dateCandidates[order]))
+    .filter((dates) => countUnreadableDates(dates) <= rows.length / 2)
+    .every((dates) => gapCount <= countMonthGaps(dates));
+}
+
+/** Returns the distinct, plausible orders that read the most `rows`. */
+function selectReadableOrders(rows: readonly DatedRow[]): DateOrder[] {
+  const orders = selectDistinctOrders(
+    rows,
+    selectBestOrders(rows, DATE_ORDERS, countUnreadableDates),
+  );
+  if (!orders.includes("yearFirst") || isYearFirstPlausible(rows)) return orders;
+  return selectDistinctOrders(rows, selectBestOrders(rows, YEAR_LAST_ORDERS, countUnreadableDates));
+}
+
 /** Quotes the first row that tells the most `orders` apart. */
 function createQuestion(rows: readonly DatedRow[], orders: readonly DateOrder[]): CsvQuestion {
   const { rowNumber, cells, dateIndex, dateCandidates } =
@@ -97,8 +121,7 @@ export function readDateColumn(
   answers: CsvAnswers,
   scoreDates: DateScorer = () => 0,
 ): ColumnResult<CsvDate | null> {
-  const readableOrders = selectBestOrders(rows, DATE_ORDERS, countUnreadableDates);
-  const orders = selectBestOrders(rows, selectDistinctOrders(rows, readableOrders), scoreDates);
+  const orders = selectBestOrders(rows, selectReadableOrders(rows), scoreDates);
   const chosenOrder = orders.find((candidate) => candidate === answers[QUESTION_KEY]);
   const order = chosenOrder ?? orders[0];
   return {

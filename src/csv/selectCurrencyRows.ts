@@ -2,21 +2,47 @@ import { quoteCell } from "./csvProblems";
 import type { CsvAnswers, CsvQuestion } from "./csvResult";
 import { type CsvRow, getCell, partitionRows, type RowSelection } from "./csvRow";
 import { findBestColumns, rankHeaders } from "./matchHeaders";
+import { getCurrencySign, isAmount } from "./parseCsvAmount";
 import type { CsvTable } from "./readCsvTable";
 
 const QUESTION_KEY = "currency";
 const EVERY_CURRENCY = "every";
 const CURRENCY_HEADERS = rankHeaders("currency, currency code, ccy");
+const CURRENCY_CODE = /^[a-z]{3}$/i;
+const NON_ZERO_DIGIT = /[1-9]/;
 
-/** Asks which rows to keep when the table's currency column has several currency codes. */
+/** Returns each row's code from the currency column, or else the sign on its amount, or else "". */
+function readCurrencies(
+  table: CsvTable,
+  rows: readonly CsvRow[],
+  amountIndexes: readonly number[],
+): string[] {
+  const codeIndex = findBestColumns(table.headerKeys, CURRENCY_HEADERS).at(0);
+  const validSigns = new Set<string>();
+  return rows.map((row) => {
+    const code = getCell(row, codeIndex);
+    if (CURRENCY_CODE.test(code)) return code.toUpperCase();
+
+    const amountIndex = amountIndexes.find((index) => NON_ZERO_DIGIT.test(getCell(row, index)));
+    const cell = getCell(row, amountIndex);
+    const sign = getCurrencySign(cell);
+    // Parsing is slow, so each distinct sign is validated once.
+    if (!validSigns.has(sign) && !isAmount(cell)) return "";
+    validSigns.add(sign);
+    return sign;
+  });
+}
+
+/** Asks which rows to keep when `rows` are in several currencies. */
 export function selectCurrencyRows<Row extends CsvRow>(
   table: CsvTable,
   rows: readonly Row[],
+  amountIndexes: readonly number[],
   answers: CsvAnswers,
 ): RowSelection<Row> & { readonly question?: CsvQuestion } {
-  const columnIndex = findBestColumns(table.headerKeys, CURRENCY_HEADERS).at(0);
-  const cells = new Set(rows.map((row) => getCell(row, columnIndex)));
-  const codes = new Set([...cells].filter((cell) => /^[A-Z]{3}$/.test(cell)));
+  const currencies = readCurrencies(table, rows, amountIndexes);
+  const codes = new Set(currencies);
+  codes.delete("");
   const answer = answers[QUESTION_KEY];
   if (codes.size < 2 || answer === EVERY_CURRENCY) return { rows, skippedRows: [] };
 
@@ -33,8 +59,7 @@ export function selectCurrencyRows<Row extends CsvRow>(
     return { rows, skippedRows: [], question };
   }
 
-  return partitionRows(rows, (row) => {
-    const cell = getCell(row, columnIndex);
-    return cell !== answer && codes.has(cell) ? "Another currency" : null;
-  });
+  return partitionRows(rows, (_, index) =>
+    [answer, ""].includes(currencies[index]) ? null : "Another currency",
+  );
 }

@@ -5,7 +5,7 @@ import { getRequiredIndex } from "./parseCsv";
 import { type DateCandidates, findAnyDate, NO_DATE, parseCsvDate } from "./parseCsvDate";
 import type { CsvTable } from "./readCsvTable";
 import type { DatedRow } from "./readDateColumn";
-import type { TransactionRole } from "./transactionSchema";
+import { listLabelColumns, type TransactionRole } from "./transactionSchema";
 
 export interface TransactionRow extends DatedRow {
   /** The label cell, followed by those of the row's continuation rows. */
@@ -14,6 +14,7 @@ export interface TransactionRow extends DatedRow {
 
 const STATUS_HEADERS = rankHeaders("status, transaction status", "state");
 const CANCELLED_STATUS = /^(?:declined|denied|rejected|failed|reverted|cancell?ed|void|voided)$/i;
+const PENDING_STATUS = /^(?:pending|processing|in progress|on hold|unposted|authori[sz]ation)\b/i;
 const PENDING_DATE = /^(?:pending|processing|uncleared)\b/i;
 const BALANCE_LABEL =
   /^(?:(?:opening|closing|starting|beginning|ending|previous) balance|balance (?:brought|carried) forward)\b/i;
@@ -29,19 +30,24 @@ function joinAmountCells(row: CsvRow, mapping: ColumnMapping<TransactionRole>): 
 }
 
 /** Whether the undated `row` holds more of the label of the transaction above it. */
-function isContinuation(row: CsvRow, mapping: ColumnMapping<TransactionRole>): boolean {
-  const label = getCell(row, mapping.label);
+function isContinuation(
+  row: CsvRow,
+  label: string,
+  mapping: ColumnMapping<TransactionRole>,
+): boolean {
   return label !== "" && !BALANCE_LABEL.test(label) && joinAmountCells(row, mapping) === "";
 }
 
 /** Returns null for a transaction, and for a row whose date must be reported as unreadable. */
 function findSkipReason(
-  row: DatedRow,
+  row: TransactionRow,
   mapping: ColumnMapping<TransactionRole>,
   statusIndex: number | undefined,
 ): string | null {
-  if (CANCELLED_STATUS.test(getCell(row, statusIndex))) return "Declined or cancelled";
-  if (BALANCE_LABEL.test(getCell(row, mapping.label))) return "Total or balance";
+  const status = getCell(row, statusIndex);
+  if (CANCELLED_STATUS.test(status)) return "Declined or cancelled";
+  if (PENDING_STATUS.test(status)) return "Still pending";
+  if (BALANCE_LABEL.test(row.labelParts[0])) return "Total or balance";
 
   const amountText = joinAmountCells(row, mapping);
   if (findAnyDate(row.dateCandidates)) return amountText === "" ? "No amount" : null;
@@ -60,6 +66,7 @@ export function selectTransactionRows(
 ): RowSelection<TransactionRow> {
   const dateIndex = getRequiredIndex(mapping, "date");
   const statusIndex = findBestColumns(table.headerKeys, STATUS_HEADERS).at(0);
+  const labelIndexes = listLabelColumns(table, mapping);
   const rows: TransactionRow[] = [];
   const skippedRows: SkippedRow[] = [];
   const dateCache = new Map<string, DateCandidates>();
@@ -67,9 +74,10 @@ export function selectTransactionRows(
 
   for (const csvRow of table.rows) {
     const { rowNumber, cells } = csvRow;
-    const label = getCell(csvRow, mapping.label);
+    const labelIndex = labelIndexes.find((index) => getCell(csvRow, index) !== "");
+    const label = getCell(csvRow, labelIndex);
     const dateCell = getCell(csvRow, dateIndex);
-    if (previous && dateCell === "" && isContinuation(csvRow, mapping)) {
+    if (previous && dateCell === "" && isContinuation(csvRow, label, mapping)) {
       previous.labelParts.push(label);
       continue;
     }

@@ -29,9 +29,11 @@ const ROLE_HEADERS = {
     "time, day, posted, period, month",
   ),
   label: rankHeaders(
-    "payee, payee name, merchant, merchant name, counterparty, partner name, vendor",
-    "description, transaction description, narrative, narration, particulars",
+    "payee, payee name, merchant, merchant name, counterparty name, partner name, vendor",
+    "description, name description, transaction description, narrative, narration, particulars",
     "name, details, transaction details, label, item, title, original description",
+    // Some banks put the account number in this column.
+    "counterparty",
     "memo, note, notes, remarks, transaction remarks, comment, text, transaction",
     "reference, payment reference",
     "category",
@@ -68,6 +70,18 @@ function findMarkerColumns({ columns, rows }: CsvTable): number[] {
       rows.every((row) => getCell(row, index) === "" || MARKER_CELL.test(getCell(row, index)));
     return isMarkerColumn ? [index] : [];
   });
+}
+
+/** Returns the mapped label column, then the other label columns in rank order. */
+export function listLabelColumns(
+  { headerKeys }: CsvTable,
+  mapping: ColumnMapping<TransactionRole>,
+): number[] {
+  if (mapping.label === undefined) return [];
+  const fallbackIndexes = [...ROLE_HEADERS.label.keys()]
+    .map((key) => headerKeys.indexOf(key))
+    .filter((index) => index !== -1 && !Object.values(mapping).includes(index));
+  return [mapping.label, ...fallbackIndexes];
 }
 
 function findCandidates(table: CsvTable): ColumnCandidates<TransactionRole> {
