@@ -23,7 +23,7 @@ const DASH_FRACTION = /(\d)[.,]--?$/;
 const SEPARATOR = /[.,]/;
 /** A last separator that cannot be grouping, because it is not followed by exactly 3 digits. */
 const FRACTION = /([.,])(?:\d{0,2}|\d{4,})$/;
-const NUMBER_CHARACTERS = /[-+\d\s.,()'\u2013\u2014\u2019\u2212]+/g;
+const NON_NUMERIC_TEXT = /[^-+\d\s.,()'\u2013\u2014\u2019\u2212]+/;
 
 /** Returns the direction that a leading or trailing "CR" or "DR" states, or null. */
 export function findDirectionMarker(cell: string): Direction | null {
@@ -34,7 +34,7 @@ export function findDirectionMarker(cell: string): Direction | null {
 
 /** Returns the currency symbol or code of a well-formed amount `cell`, or "" when it has none. */
 export function getCurrencySign(cell: string): string {
-  return cell.replace(DIRECTION_MARKER, "$1").replace(NUMBER_CHARACTERS, "");
+  return NON_NUMERIC_TEXT.exec(cell.replace(DIRECTION_MARKER, "$1"))?.[0] ?? "";
 }
 
 function normalizeAmountText(cell: string): string {
@@ -53,17 +53,13 @@ function normalizeAmountText(cell: string): string {
 export function parseCsvAmount(cell: string): AmountCandidates {
   if (cell === "" || cell.length > MAX_AMOUNT_LENGTH) return NO_CANDIDATES;
   const text = normalizeAmountText(cell);
+  const decimalSeparator = FRACTION.exec(text)?.[1];
+  if (decimalSeparator === ".") return { ".": parseGroupedNumber(text, "."), ",": null };
+  if (decimalSeparator === ",") return { ".": null, ",": parseGroupedNumber(text, ",") };
   if (ACCOUNTING_ZERO.test(text)) return { ".": ZERO, ",": ZERO };
 
-  if (!SEPARATOR.test(text)) {
-    const value = parseGroupedNumber(text, ".");
-    return { ".": value, ",": value };
-  }
-  const decimalSeparator = FRACTION.exec(text)?.[1];
-  return {
-    ".": decimalSeparator === "," ? null : parseGroupedNumber(text, "."),
-    ",": decimalSeparator === "." ? null : parseGroupedNumber(text, ","),
-  };
+  const value = parseGroupedNumber(text, ".");
+  return { ".": value, ",": SEPARATOR.test(text) ? parseGroupedNumber(text, ",") : value };
 }
 
 export function isAmount(cell: string): boolean {

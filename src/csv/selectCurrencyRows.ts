@@ -11,6 +11,13 @@ const CURRENCY_HEADERS = rankHeaders("currency, currency code, ccy");
 const CURRENCY_CODE = /^[a-z]{3}$/i;
 const NON_ZERO_DIGIT = /[1-9]/;
 
+/** Returns the only amount cell, or the non-zero one of money out and money in. */
+function getAmountCell(row: CsvRow, amountIndexes: readonly number[]): string {
+  if (amountIndexes.length === 1) return getCell(row, amountIndexes[0]);
+  const cells = amountIndexes.map((index) => getCell(row, index));
+  return cells.find((cell) => NON_ZERO_DIGIT.test(cell)) ?? "";
+}
+
 /** Returns each row's code from the currency column, or else the sign on its amount, or else "". */
 function readCurrencies(
   table: CsvTable,
@@ -21,10 +28,9 @@ function readCurrencies(
   const validSigns = new Set<string>();
   return rows.map((row) => {
     const code = getCell(row, codeIndex);
-    if (CURRENCY_CODE.test(code)) return code.toUpperCase();
+    if (code !== "" && CURRENCY_CODE.test(code)) return code.toUpperCase();
 
-    const amountIndex = amountIndexes.find((index) => NON_ZERO_DIGIT.test(getCell(row, index)));
-    const cell = getCell(row, amountIndex);
+    const cell = getAmountCell(row, amountIndexes);
     const sign = getCurrencySign(cell);
     // Parsing is slow, so each distinct sign is validated once.
     if (!validSigns.has(sign) && !isAmount(cell)) return "";

@@ -44,9 +44,11 @@ function findSkipReason(
   mapping: ColumnMapping<TransactionRole>,
   statusIndex: number | undefined,
 ): string | null {
-  const status = getCell(row, statusIndex);
-  if (CANCELLED_STATUS.test(status)) return "Declined or cancelled";
-  if (PENDING_STATUS.test(status)) return "Still pending";
+  if (statusIndex !== undefined) {
+    const status = getCell(row, statusIndex);
+    if (CANCELLED_STATUS.test(status)) return "Declined or cancelled";
+    if (PENDING_STATUS.test(status)) return "Still pending";
+  }
   if (BALANCE_LABEL.test(row.labelParts[0])) return "Total or balance";
 
   const amountText = joinAmountCells(row, mapping);
