@@ -10,7 +10,7 @@ import { AppLockGate } from "./src/screens/AppLock/AppLockGate";
 import { DatabaseErrorScreen } from "./src/screens/Startup/DatabaseErrorScreen";
 import { RenderErrorBoundary } from "./src/screens/Startup/RenderErrorBoundary";
 import type { Services } from "./src/services/services";
-import { ServicesContext } from "./src/services/ServicesContext";
+import { ServicesContext, useServices } from "./src/services/ServicesContext";
 import { openStore } from "./src/store/openStore";
 import { getDisplayCurrency } from "./src/store/selectors";
 import { StoreContext, useStoreState } from "./src/store/StoreContext";
@@ -24,7 +24,17 @@ function LoadedApp(): ReactElement {
   const areAmountsHidden = useStoreState((state) => state.preferences.areAmountsHidden);
   const locale = useStoreState((state) => state.locale);
   const currency = useStoreState(getDisplayCurrency);
+  const { files, setNativeColorScheme } = useServices();
   useForegroundRefresh();
+
+  useEffect(() => {
+    setNativeColorScheme(appearance === "system" ? "unspecified" : appearance);
+  }, [appearance, setNativeColorScheme]);
+
+  // A shared file must outlive its share sheet, because the receiving app may read it later.
+  useEffect(() => {
+    void files.clearCache();
+  }, [files]);
 
   return (
     <ThemeProvider appearance={appearance}>

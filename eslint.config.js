@@ -11,7 +11,7 @@ const ALLOWED_IMPORTS = {
   csv: ["domain", "utils"],
   backup: ["domain", "utils", "database"],
   services: ["database", "hooks"],
-  store: ["domain", "utils", "database", "backup", "services", "hooks"],
+  store: ["domain", "utils", "database", "csv", "backup", "services", "hooks"],
   theme: ["domain", "hooks"],
   formatting: ["domain", "utils", "hooks"],
   hooks: ["domain", "utils", "theme", "formatting"],

@@ -26,6 +26,7 @@ async function pickFile(maxByteCount: number): Promise<PickFileResult> {
 /** Returns the services that a browser lacks. */
 export function createBrowserStandIns({ files }: Services): Partial<Services> {
   return {
+    setNativeColorScheme: () => undefined,
     files: { ...files, shareFile: downloadFile, pickFile, clearCache: async () => undefined },
     appLock: {
       authenticate: async (promptMessage) =>

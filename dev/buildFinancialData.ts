@@ -32,7 +32,7 @@ const LABELS = [
   "Gym",
 ];
 
-function toHundredths(value: number): number {
+function roundToHundredths(value: number): number {
   return Math.round(value * 100);
 }
 
@@ -58,28 +58,30 @@ export function buildFinancialData(spec: FinancialDataSpec): FinancialData {
     return {
       year,
       month,
-      incomeHundredths: toHundredths(income),
-      targetPctHundredths: toHundredths(targetPct),
+      incomeHundredths: roundToHundredths(income),
+      targetPctHundredths: roundToHundredths(targetPct),
       lockedAt: isDraft ? null : closedAt,
-      entries: splitAmount(toHundredths(spent), entryCount).map((amountHundredths, entryIndex) => ({
-        amountHundredths,
-        label: LABELS[entryIndex % LABELS.length],
-        createdAt: closedAt,
-      })),
+      entries: splitAmount(roundToHundredths(spent), entryCount).map(
+        (amountHundredths, entryIndex) => ({
+          amountHundredths,
+          label: LABELS[entryIndex % LABELS.length],
+          createdAt: closedAt,
+        }),
+      ),
     };
   }
 
   return {
     settings: {
       currency: "USD",
-      defaultTargetPctHundredths: toHundredths(spec.targetPct),
+      defaultTargetPctHundredths: roundToHundredths(spec.targetPct),
       insightMode: "beginner",
       allocation: "balanced",
       withdrawalRatePctHundredths: 400,
       createdAt,
       ...spec.settings,
     },
-    snapshots: [{ amountHundredths: toHundredths(spec.netWorth), recordedAt: createdAt }],
+    snapshots: [{ amountHundredths: roundToHundredths(spec.netWorth), recordedAt: createdAt }],
     months: spec.months.map(buildMonth),
   };
 }

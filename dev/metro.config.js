@@ -2,8 +2,11 @@ const path = require("node:path");
 
 const { getDefaultConfig } = require("expo/metro-config");
 
+const productionConfig = require("../metro.config");
+
 const config = getDefaultConfig(__dirname);
 
+config.transformer.getTransformOptions = productionConfig.transformer.getTransformOptions;
 config.watchFolders = [...config.watchFolders, path.resolve(__dirname, "..")];
 // expo-sqlite loads its engine from a .wasm file in the browser.
 config.resolver.assetExts.push("wasm");

@@ -76,7 +76,7 @@ export async function insertEntries(
   );
 }
 
-/** Inserts a deleted entry under its old id, which restores its position. */
+/** Inserts a deleted entry under its old id, which restores its position, unless that id is taken. */
 export async function reinsertEntry(
   connection: DatabaseConnection,
   monthId: number,
@@ -84,8 +84,8 @@ export async function reinsertEntry(
 ): Promise<void> {
   await connection.runAsync(
     `INSERT INTO spend_entry (id, month_id, amount_hundredths, label, created_at)
-     VALUES (?, ?, ?, ?, ?)`,
-    [id, monthId, toHundredths(amount), label, createdAt],
+     VALUES (nullif(?, (SELECT id FROM spend_entry WHERE id = ?)), ?, ?, ?, ?)`,
+    [id, id, monthId, toHundredths(amount), label, createdAt],
   );
 }
 

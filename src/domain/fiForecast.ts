@@ -3,7 +3,12 @@ import type Decimal from "decimal.js";
 import { calculateMean, sumAmounts } from "./money";
 import type { LockedMonth } from "./month";
 import { getSnapshotMonth, type NetWorthSnapshot } from "./netWorth";
-import { findCrossingMonthIndex, type ProjectionInput, projectNetWorth } from "./projection";
+import {
+  findCrossingMonthIndex,
+  type Projection,
+  type ProjectionInput,
+  projectNetWorth,
+} from "./projection";
 import type { Settings } from "./settings";
 import {
   addMonths,
@@ -57,8 +62,8 @@ export function calculateFiNumber(annualSpend: Decimal, withdrawalRatePct: Decim
 }
 
 /** `calculateMonthsToFi` for a caller that already has the projection of `input`. */
-export function findMonthsToFi(input: FiInput, balances: readonly Decimal[]): number | null {
-  const monthCount = findCrossingMonthIndex(balances, input.fiNumber);
+export function findMonthsToFi(input: FiInput, projection: Projection): number | null {
+  const monthCount = findCrossingMonthIndex(projection, input.fiNumber);
   return monthCount === 0 || input.monthlySaving.greaterThan(0) ? monthCount : null;
 }
 

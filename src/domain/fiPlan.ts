@@ -18,14 +18,14 @@ export interface Milestone {
 
 /** Each follows the rule of the FI date, so the 100% milestone always agrees with it. */
 export function calculateMilestones(input: FiInput): Milestone[] {
-  const balances = projectNetWorth(input);
+  const projection = projectNetWorth(input);
   return MILESTONE_PCTS.filter((fiNumberPct) => fiNumberPct > 0 || input.netWorth.lessThan(0)).map(
     (fiNumberPct) => {
       const amount = input.fiNumber.times(fiNumberPct).dividedBy(100);
       return {
         fiNumberPct,
         amount,
-        monthCount: findMonthsToFi({ ...input, fiNumber: amount }, balances),
+        monthCount: findMonthsToFi({ ...input, fiNumber: amount }, projection),
       };
     },
   );

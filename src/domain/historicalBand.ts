@@ -1,9 +1,8 @@
-import { getMarketGrowthFactors } from "./marketHistory";
+import { FIRST_MARKET_YEAR, getMarketYears, LAST_COMPLETE_MARKET_YEAR } from "./marketHistory";
 import { getPercentile } from "./percentile";
 import type { ProjectionInput } from "./projection";
 import { TRAJECTORY_YEAR_COUNT } from "./scenario";
 import { STOCK_SHARE_PCT } from "./settings";
-import { MONTHS_PER_YEAR } from "./yearMonth";
 
 /** Each array has one balance for each of years 0 to 30. */
 export interface HistoricalBand {
@@ -11,32 +10,10 @@ export interface HistoricalBand {
   readonly p90Balances: number[];
 }
 
-/** Twelve months in one step: balance × `balanceFactor` + monthly saving × `savingFactor`. */
-interface MarketYear {
-  readonly balanceFactor: number;
-  readonly savingFactor: number;
-}
-
-function calculateMarketYears(growthFactors: readonly number[]): MarketYear[] {
-  const yearCount = Math.floor(growthFactors.length / MONTHS_PER_YEAR);
-  return Array.from({ length: yearCount }, (_, yearIndex) => {
-    const factors = growthFactors.slice(
-      yearIndex * MONTHS_PER_YEAR,
-      (yearIndex + 1) * MONTHS_PER_YEAR,
-    );
-    return {
-      balanceFactor: factors.reduce((balance, factor) => balance * factor, 1),
-      savingFactor: factors.reduce((balance, factor) => balance * factor + 1, 0),
-    };
-  });
-}
-
 /** Returns yearly percentiles of the balance, over the Januaries with 30 years of data after them. */
 export function calculateHistoricalBand(input: ProjectionInput): HistoricalBand {
-  const marketYears = calculateMarketYears(
-    getMarketGrowthFactors(STOCK_SHARE_PCT[input.allocation]),
-  );
-  const pathCount = marketYears.length - TRAJECTORY_YEAR_COUNT + 1;
+  const marketYears = getMarketYears(STOCK_SHARE_PCT[input.allocation]);
+  const pathCount = LAST_COMPLETE_MARKET_YEAR - FIRST_MARKET_YEAR - TRAJECTORY_YEAR_COUNT + 2;
   const netWorth = input.netWorth.toNumber();
   const balances = new Float64Array(pathCount).fill(netWorth);
   const band = { p10Balances: [netWorth], p90Balances: [netWorth] };

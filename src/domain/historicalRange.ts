@@ -1,7 +1,7 @@
 import type { FiInput } from "./fiForecast";
-import { getMarketGrowthFactors } from "./marketHistory";
+import { type CumulativeGrowth, getMarketYears } from "./marketHistory";
 import { getPercentile } from "./percentile";
-import { MAX_FORECAST_MONTH_COUNT } from "./projection";
+import { MAX_FORECAST_YEAR_COUNT } from "./projection";
 import { STOCK_SHARE_PCT } from "./settings";
 import { MONTHS_PER_YEAR } from "./yearMonth";
 
@@ -15,30 +15,49 @@ export interface HistoricalRange {
 
 /** Replays the plan from each January since 1871, up to the first path that runs out of data. */
 export function calculateHistoricalRange(input: FiInput): HistoricalRange {
-  const growthFactors = getMarketGrowthFactors(STOCK_SHARE_PCT[input.allocation]);
+  const marketYears = getMarketYears(STOCK_SHARE_PCT[input.allocation]);
   const netWorth = input.netWorth.toNumber();
   const firstYearSaving = input.monthlySaving.toNumber();
   const fiNumber = input.fiNumber.toNumber();
   const incomeGrowthFactor = 1 + (input.incomeGrowthPct ?? 0) / 100;
 
+  function findFiMonthIndex(
+    months: readonly CumulativeGrowth[],
+    balance: number,
+    saving: number,
+  ): number {
+    return months.findIndex(
+      ({ balanceFactor, savingFactor }) =>
+        balance * balanceFactor + saving * savingFactor >= fiNumber,
+    );
+  }
+
   /** Returns the months to FI, Infinity when it is not reached, or null when the data ends first. */
-  function simulatePath(startIndex: number): number | null {
-    const maxMonthCount = Math.min(MAX_FORECAST_MONTH_COUNT, growthFactors.length - startIndex);
+  function simulatePath(startYearIndex: number): number | null {
+    if (netWorth >= fiNumber) return 0;
+    const years = marketYears.slice(startYearIndex, startYearIndex + MAX_FORECAST_YEAR_COUNT);
+    let monthCount = 0;
     let balance = netWorth;
     let saving = firstYearSaving;
-    let monthCount = 0;
-    while (balance < fiNumber && monthCount < maxMonthCount) {
-      balance = balance * growthFactors[startIndex + monthCount] + saving;
-      monthCount += 1;
-      if (monthCount % MONTHS_PER_YEAR === 0) saving *= incomeGrowthFactor;
+    for (let yearIndex = 0; yearIndex < years.length; yearIndex += 1) {
+      const { balanceFactor, savingFactor, months, peak } = years[yearIndex];
+      // Most years cannot reach the FI number even at their peak, and need no monthly search.
+      const upperBound =
+        (balance > 0 ? balance * peak.balanceFactor : 0) +
+        (saving > 0 ? saving * peak.savingFactor : 0);
+      const monthIndex = upperBound < fiNumber ? -1 : findFiMonthIndex(months, balance, saving);
+      if (monthIndex !== -1) return monthCount + monthIndex + 1;
+
+      monthCount += months.length;
+      balance = balance * balanceFactor + saving * savingFactor;
+      saving *= incomeGrowthFactor;
     }
-    if (balance >= fiNumber) return monthCount;
-    return monthCount === MAX_FORECAST_MONTH_COUNT ? Infinity : null;
+    return monthCount === MAX_FORECAST_YEAR_COUNT * MONTHS_PER_YEAR ? Infinity : null;
   }
 
   const monthCounts: number[] = [];
-  for (let startIndex = 0; startIndex < growthFactors.length; startIndex += MONTHS_PER_YEAR) {
-    const monthCount = simulatePath(startIndex);
+  for (let startYearIndex = 0; startYearIndex < marketYears.length; startYearIndex += 1) {
+    const monthCount = simulatePath(startYearIndex);
     if (monthCount === null) break;
     monthCounts.push(monthCount);
   }

@@ -6,7 +6,7 @@ export type Sign = -1 | 0 | 1;
 
 /** Rounds to 2 decimal places, ties away from zero. */
 export function roundAmount(amount: Decimal): Decimal {
-  return amount.toDecimalPlaces(2, Decimal.ROUND_HALF_UP);
+  return amount.decimalPlaces() <= 2 ? amount : amount.toDecimalPlaces(2, Decimal.ROUND_HALF_UP);
 }
 
 /** Returns the sign of `amount` as displayed: 0 when it rounds to 0.00. */

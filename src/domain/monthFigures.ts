@@ -9,7 +9,7 @@ export function sumEntries(entries: readonly EntryInput[]): Decimal {
   return sumAmounts(entries.map((entry) => entry.amount));
 }
 
-export function calculateSaving({ income, spent }: CashFlow): Decimal {
+function calculateSaving({ income, spent }: CashFlow): Decimal {
   return income.minus(spent);
 }
 

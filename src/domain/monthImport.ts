@@ -3,6 +3,7 @@ import type Decimal from "decimal.js";
 import { getIncomeLimit } from "./limits";
 import { findLockWarnings, type LockWarning } from "./lockWarnings";
 import type { DraftMonth, LockedMonth, MonthTotals } from "./month";
+import { hasContent } from "./monthFigures";
 import { getEarliestFirstMonth } from "./monthOrder";
 import type { Settings } from "./settings";
 import {
@@ -21,6 +22,8 @@ export interface SourceMonth extends YearMonth {
 
 export interface ImportOptions {
   readonly replacesMonths: boolean;
+  /** Whether the current month's row replaces a draft of that month that has content. */
+  readonly replacesCurrentDraft: boolean;
   readonly locksCurrentMonth: boolean;
   readonly recordsZeroIncomeAsOne: boolean;
 }
@@ -33,7 +36,7 @@ export interface ImportContext {
 }
 
 export type ImportAction =
-  "lock" | "draft" | "skipLocked" | "skipEarlier" | "skipFuture" | "skipTooOld";
+  "lock" | "draft" | "skipLocked" | "skipEarlier" | "skipFuture" | "skipTooOld" | "skipDraft";
 
 export interface PlannedMonth extends YearMonth, MonthTotals {
   readonly action: ImportAction;
@@ -57,8 +60,8 @@ export interface ImportPlan {
 function chooseAction(
   month: YearMonth,
   keptMonths: readonly YearMonth[],
-  currentMonth: YearMonth,
-  { locksCurrentMonth }: ImportOptions,
+  { currentMonth, draft }: ImportContext,
+  { locksCurrentMonth, replacesCurrentDraft }: ImportOptions,
 ): ImportAction {
   const lastKeptMonth = keptMonths.at(-1);
   if (lastKeptMonth && !isMonthAfter(month, lastKeptMonth)) {
@@ -66,7 +69,9 @@ function chooseAction(
   }
   if (isMonthAfter(month, currentMonth)) return "skipFuture";
   if (isMonthAfter(getEarliestFirstMonth(currentMonth), month)) return "skipTooOld";
-  return isSameMonth(month, currentMonth) && !locksCurrentMonth ? "draft" : "lock";
+  if (!isSameMonth(month, currentMonth) || locksCurrentMonth) return "lock";
+  const hasOwnDraft = draft !== null && isSameMonth(draft, month) && hasContent(draft);
+  return hasOwnDraft && !replacesCurrentDraft ? "skipDraft" : "draft";
 }
 
 function validateTotals(
@@ -90,14 +95,15 @@ function isImported({ action }: Pick<PlannedMonth, "action">): boolean {
 /** Applies the rules of Monthly Close to `sourceMonths`, which are consecutive and in order. */
 export function planMonthImport(
   sourceMonths: readonly SourceMonth[],
-  { lockedMonths, draft, currentMonth, settings }: ImportContext,
+  context: ImportContext,
   options: ImportOptions,
 ): ImportPlan {
+  const { lockedMonths, draft, currentMonth, settings } = context;
   const keptMonths = options.replacesMonths ? [] : lockedMonths;
   const history: MonthTotals[] = [...keptMonths];
 
   function planMonth({ year, month, income, spent, targetPct }: SourceMonth): PlannedMonth {
-    const action = chooseAction({ year, month }, keptMonths, currentMonth, options);
+    const action = chooseAction({ year, month }, keptMonths, context, options);
     const raisesIncome = action === "lock" && income.isZero() && options.recordsZeroIncomeAsOne;
     const totals = {
       year,

@@ -23,7 +23,7 @@ it.each([
     const { basis } = buildForecast([{ income, spent }], { netWorth });
     const baseline = calculateScenario(basis, getBaselineLevers(basis));
 
-    const { monthCount, fiNumber, balances } = calculateScenario(basis, {
+    const { monthCount, fiNumber, projection } = calculateScenario(basis, {
       savingsRatePct,
       incomeGrowthPct,
       allocation,
@@ -33,7 +33,7 @@ it.each([
       monthCount,
       fiNumber.toFixed(2),
       calculateYearDelta(monthCount, baseline.monthCount),
-      balances[360].toFixed(2),
+      projection.getBalance(360).toFixed(2),
     ]).toEqual(expected);
   },
 );

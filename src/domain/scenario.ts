@@ -2,7 +2,7 @@ import type Decimal from "decimal.js";
 
 import { calculateFiNumber, type FiInput, findMonthsToFi, type ForecastBasis } from "./fiForecast";
 import { calculateRatePct } from "./monthFigures";
-import { projectNetWorth } from "./projection";
+import { type Projection, projectNetWorth } from "./projection";
 import type { Allocation } from "./settings";
 import { MONTHS_PER_YEAR } from "./yearMonth";
 
@@ -21,8 +21,7 @@ export interface Scenario extends FiInput {
   readonly ratePct: Decimal;
   /** First-year spending, which the FI number supports. */
   readonly monthlySpend: Decimal;
-  /** The result of `projectNetWorth`. */
-  readonly balances: readonly Decimal[];
+  readonly projection: Projection;
   /** Months to FI: 0 when it is reached, null when it is not reachable. */
   readonly monthCount: number | null;
 }
@@ -46,13 +45,13 @@ export function calculateScenario(
     savingsRatePct === null ? basis : applySavingsRate(basis, savingsRatePct);
   const input = { netWorth, monthlySaving, fiNumber, allocation, incomeGrowthPct };
   const monthlySpend = monthlyIncome.minus(monthlySaving);
-  const balances = projectNetWorth(input);
+  const projection = projectNetWorth(input);
   return {
     ...input,
     ratePct: calculateRatePct({ income: monthlyIncome, spent: monthlySpend }),
     monthlySpend,
-    balances,
-    monthCount: findMonthsToFi(input, balances),
+    projection,
+    monthCount: findMonthsToFi(input, projection),
   };
 }
 

@@ -1,7 +1,9 @@
-import { FIRST_MARKET_YEAR, getMarketGrowthFactors } from "./marketHistory";
+import {
+  calculateMarketGrowthFactors,
+  FIRST_MARKET_YEAR,
+  LAST_COMPLETE_MARKET_YEAR,
+} from "./marketHistory";
 import { MONTHS_PER_YEAR } from "./yearMonth";
-
-const LAST_COMPLETE_MARKET_YEAR = 2025;
 
 export interface SurvivalInput {
   readonly stockSharePct: number;
@@ -25,7 +27,7 @@ export function calculateWithdrawalSurvival({
   firstYear = FIRST_MARKET_YEAR,
   lastYear = LAST_COMPLETE_MARKET_YEAR,
 }: SurvivalInput): WithdrawalSurvival {
-  const growthFactors = getMarketGrowthFactors(stockSharePct);
+  const growthFactors = calculateMarketGrowthFactors(stockSharePct);
   const monthlyWithdrawal = withdrawalRatePct / 100 / MONTHS_PER_YEAR;
   const pathCount = lastYear - firstYear - yearCount + 2;
   let survivorCount = 0;

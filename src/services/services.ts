@@ -25,6 +25,8 @@ export interface Services {
   openDatabase(): Promise<DatabaseConnection>;
   getLocale(): DeviceLocale;
   hideSplashScreen(): void;
+  /** Applies the app's colour scheme to system controls. "unspecified" follows the system. */
+  setNativeColorScheme(colorScheme: "dark" | "light" | "unspecified"): void;
   readonly appVersion: string;
   readonly clock: Clock;
   readonly haptics: HapticsService;

@@ -3,7 +3,7 @@ import type { Store } from "./openStore";
 import { insertDefaultPreferences } from "../database/preferencesRepository";
 import { ALL_TABLES, recreateTables } from "../database/recreateTables";
 
-/** Returns the app to its first launch. The commit is last, so any earlier failure can be retried. */
+/** Returns the app to its first launch. A failure before the commit leaves the data intact. */
 export async function deleteAllData(store: Store): Promise<void> {
   await store.services.files.clearCache();
   await store.commit(async (connection) => {

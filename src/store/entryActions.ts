@@ -67,14 +67,13 @@ export function removeEntry(store: Store, entryId: number): Promise<void> {
   });
 }
 
-/** Undoes `removeEntry`. The schema refuses it once a newer entry has taken `entry.id`. */
+/** Undoes `removeEntry`. */
 export function restoreEntry(store: Store, entry: SpendEntry): Promise<void> {
   return store.commit(async (connection, state) => {
     const draft = getDraft(state);
     assertValid(validateEntryCount(draft.entries.length + 1));
     await reinsertEntry(connection, draft.id, entry);
-    const entries = [...draft.entries, entry].sort((first, second) => first.id - second.id);
-    return { draft: replaceEntries(draft, entries) };
+    return { draft: replaceEntries(draft, await selectEntries(connection, draft.id)) };
   });
 }
 

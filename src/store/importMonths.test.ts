@@ -66,6 +66,24 @@ it("keeps a draft that directly follows the imported months", async () => {
   ]);
 });
 
+it.each([
+  [false, 77],
+  [true, 3000],
+])(
+  "with replacesCurrentDraft %p leaves the draft with spending %d",
+  async (replacesCurrentDraft, expected) => {
+    const { store } = await openTestStore({
+      data: buildData([DRAFT_MONTH], { firstMonth: { year: 2027, month: 1 } }),
+    });
+
+    await importMonths(store, buildSource(12, repeatMonth(BEHIND_MONTH, 2)), {
+      replacesCurrentDraft,
+    });
+
+    expect(store.getState().draft.spent.toNumber()).toBe(expected);
+  },
+);
+
 it("imports spending above the limit of one entry", async () => {
   expect(await importAndList([], buildSource(11, [{ income: 1, spent: 25_000_000.5 }]))).toEqual([
     "11: 25000000.5",

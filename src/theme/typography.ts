@@ -1,7 +1,7 @@
 import type { TextStyle } from "react-native";
 
 /** A custom font needs one family for each weight. */
-export const FONT_FAMILIES = {
+const FONT_FAMILIES = {
   medium: "PlusJakartaSans_500Medium",
   semiBold: "PlusJakartaSans_600SemiBold",
   bold: "PlusJakartaSans_700Bold",
@@ -40,3 +40,9 @@ export const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
 };
 
 export const TABULAR_NUMERALS: TextStyle = { fontVariant: ["tabular-nums"] };
+
+/**
+ * Subtract it from the line height of text with `adjustsFontSizeToFit`. On iOS, a frame that float
+ * rounding leaves just below its line height never fits, and the font collapses to 4 points.
+ */
+export const LINE_HEIGHT_TOLERANCE = 0.1;

@@ -36,6 +36,7 @@ export function describeForecast(forecast: FiForecast): ForecastDescription {
 /** Returns what a lock did to the FI date, or null when there is nothing to compare. */
 export function describeForecastChange(before: FiForecast, after: FiForecast): string | null {
   if (before.status === "notReachable" && after.status === "projected") return "Within reach";
+  if (before.status === "projected" && after.status === "notReachable") return "Out of reach";
   if (before.status !== "projected" || after.status !== "projected") return null;
   const monthDelta = countMonthsBetween(before.fiMonth, after.fiMonth);
   if (monthDelta === 0) return "Same date";

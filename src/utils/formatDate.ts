@@ -46,7 +46,7 @@ export function formatDuration(monthCount: number): string {
 }
 
 /** Returns "Dec 2025 to Nov 2026" for consecutive `months`, or "Nov 2026" for one. */
-export function formatPeriod(months: readonly YearMonth[]): string {
+export function formatMonthRange(months: readonly YearMonth[]): string {
   const lastMonth = formatShortMonth(months[months.length - 1]);
   return months.length === 1 ? lastMonth : `${formatShortMonth(months[0])} to ${lastMonth}`;
 }

@@ -46,8 +46,10 @@ it("keeps amounts hidden after a relaunch", async () => {
 });
 
 describe("with amounts hidden", () => {
+  let environment;
+
   beforeEach(async () => {
-    const environment = await renderApp({
+    environment = await renderApp({
       data,
       isPro: true,
       preferences: { areAmountsHidden: true },
@@ -61,7 +63,7 @@ describe("with amounts hidden", () => {
     ["Month Detail", [/^November 2026/]],
     ["Monthly Close", ["Monthly Close"]],
     ["the copy sheet", ["Monthly Close", "Copy from November"]],
-    ["the spending import", ["Monthly Close", /^Import spending/, "Choose a file"]],
+    ["an import problem", ["Monthly Close", /^Import spending/, "Choose a file"]],
     ["Pulse", ["Pulse"]],
     ["FI Plan", [/^Financial independence/]],
     ["Trajectory", ["Trajectory"]],
@@ -73,6 +75,14 @@ describe("with amounts hidden", () => {
     ["Backup", ["Settings", /^Save a backup/]],
   ])("finds no amount on %s", async (_, buttons) => {
     await pressButtons(...buttons);
+
+    expect(findAmounts()).toEqual([]);
+  });
+
+  it("finds no amount in the list of outflows", async () => {
+    setPickedFile(environment, "Date,Amount\n2026-12-01,-84.15");
+
+    await pressButtons("Monthly Close", /^Import spending/, "Choose a file", "Select none");
 
     expect(findAmounts()).toEqual([]);
   });

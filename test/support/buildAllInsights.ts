@@ -1,5 +1,4 @@
 import { MIN_SEASONALITY_MONTH_COUNT } from "../../src/domain/insights/seasonality";
-import { getMovingWindows } from "../../src/domain/insights/trends";
 import { INSIGHT_BUILDERS } from "../../src/screens/Pulse/content/insightBuilders";
 import {
   buildSeasonality,
@@ -16,7 +15,8 @@ export function buildAllInsights(months, rangeMonthCount = Infinity) {
   const trendInput = {
     ...FORMATTERS,
     months: months.slice(-rangeMonthCount),
-    windows: getMovingWindows(months, rangeMonthCount),
+    history: months,
+    hasMovingAverage: true,
   };
   const { trends, summaries } = INSIGHT_BUILDERS.expert;
   const seasonal =

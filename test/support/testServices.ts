@@ -15,6 +15,7 @@ export async function createTestEnvironment({ data, isPro, preferences, ...overr
     openDatabase: jest.fn(async () => connection),
     getLocale: () => ({ languageTag: "en-US", decimalSeparator: ".", currencyCode: "USD" }),
     hideSplashScreen: jest.fn(),
+    setNativeColorScheme: jest.fn(),
     appVersion: "1.2.3",
     clock: { getNow: jest.fn(() => NOW) },
     haptics: { notifySuccess: jest.fn(), notifySelection: jest.fn() },

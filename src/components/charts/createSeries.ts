@@ -20,3 +20,17 @@ export function createSeries(
     },
   };
 }
+
+/** A horizontal line at `value`. */
+export function createConstantSeries(
+  style: SeriesStyle,
+  value: Decimal,
+  pointCount: number,
+  formatDecimal: (value: Decimal) => string,
+): ChartSeries {
+  return {
+    ...style,
+    values: Array<number>(pointCount).fill(value.toNumber()),
+    formatValue: () => formatDecimal(value),
+  };
+}

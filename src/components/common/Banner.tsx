@@ -1,9 +1,10 @@
-import { type ReactElement, useEffect } from "react";
-import { AccessibilityInfo, View } from "react-native";
+import type { ReactElement } from "react";
+import { View } from "react-native";
 
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
 import { TextLink, type TextLinkProps } from "./TextLink";
+import { useAnnouncement } from "../../hooks/useAnnouncement";
 import type { ColorName } from "../../theme/palettes";
 import { useTheme } from "../../theme/ThemeProvider";
 
@@ -25,10 +26,7 @@ export function Banner({ variant, message, action }: BannerProps): ReactElement 
   const { tw } = useTheme();
   const { icon, color } = VARIANTS[variant];
   const isAnnounced = variant === "error" || variant === "success";
-
-  useEffect(() => {
-    if (isAnnounced) AccessibilityInfo.announceForAccessibility(message);
-  }, [isAnnounced, message]);
+  useAnnouncement(isAnnounced ? message : undefined);
 
   return (
     <View

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 
 import { Text } from "./Text";
+import { useAnnouncement } from "../../hooks/useAnnouncement";
 
 interface FieldMessageProps {
   errorMessage?: string;
@@ -9,9 +10,10 @@ interface FieldMessageProps {
 
 /** The line beneath a field: its error, or otherwise its hint. */
 export function FieldMessage({ errorMessage, hint }: FieldMessageProps): ReactElement | null {
+  useAnnouncement(errorMessage);
   if (errorMessage !== undefined) {
     return (
-      <Text role="alert" aria-live="polite" variant="caption" color="negative">
+      <Text role="alert" variant="caption" color="negative">
         {errorMessage}
       </Text>
     );

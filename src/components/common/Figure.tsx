@@ -4,7 +4,7 @@ import { Text, type TextProps } from "./Text";
 import { useFittedFontSize } from "./useFittedFontSize";
 import { CARD_INSET_WIDTH } from "../../theme/layout";
 import { useTheme } from "../../theme/ThemeProvider";
-import { TABULAR_NUMERALS, TYPE_SCALE } from "../../theme/typography";
+import { LINE_HEIGHT_TOLERANCE, TABULAR_NUMERALS, TYPE_SCALE } from "../../theme/typography";
 
 interface FigureProps extends TextProps {
   children: string;
@@ -22,13 +22,14 @@ export function Figure({
 }: FigureProps): ReactElement {
   const { tw } = useTheme();
   const fontSize = useFittedFontSize(children, TYPE_SCALE[variant].fontSize, insetWidth);
+  const lineHeight = TYPE_SCALE[variant].lineHeight - LINE_HEIGHT_TOLERANCE;
   return (
     <Text
       variant={variant}
       numberOfLines={1}
       // Covers a large system font scale, which the fitted size does not account for.
       adjustsFontSizeToFit
-      style={[tw`max-w-full`, TABULAR_NUMERALS, { fontSize }, style]}
+      style={[tw`max-w-full`, TABULAR_NUMERALS, { fontSize, lineHeight }, style]}
       {...textProps}
     >
       {children}

@@ -6,7 +6,9 @@ import { VirtualList, type VirtualListProps } from "./VirtualList";
 import { useTheme } from "../../theme/ThemeProvider";
 
 interface ListScreenProps<Item>
-  extends ScreenFrameProps, Pick<VirtualListProps<Item>, "items" | "getKey" | "renderRow"> {
+  extends
+    ScreenFrameProps,
+    Pick<VirtualListProps<Item>, "items" | "getKey" | "renderRow" | "ref" | "onLayout"> {
   /** Scrolls above the list. */
   children?: ReactNode;
   /** Scrolls below the list. */
@@ -18,6 +20,8 @@ export function ListScreen<Item>({
   items,
   getKey,
   renderRow,
+  ref,
+  onLayout,
   children,
   trailingContent,
   ...frameProps
@@ -27,6 +31,8 @@ export function ListScreen<Item>({
   return (
     <ScreenFrame {...frameProps}>
       <VirtualList
+        ref={ref}
+        onLayout={onLayout}
         items={items}
         getKey={getKey}
         renderRow={renderRow}

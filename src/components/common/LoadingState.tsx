@@ -9,7 +9,12 @@ export function LoadingState({ message }: { message: string }): ReactElement {
   return (
     <View style={tw`grow items-center justify-center gap-3 py-8`}>
       <ActivityIndicator aria-hidden color={palette.accent} />
-      <Text aria-live="polite" variant="caption" color="muted" style={tw`text-center`}>
+      <Text
+        accessibilityLiveRegion="polite"
+        variant="caption"
+        color="muted"
+        style={tw`text-center`}
+      >
         {message}
       </Text>
     </View>

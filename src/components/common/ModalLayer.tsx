@@ -1,12 +1,24 @@
-import type { ReactElement, ReactNode } from "react";
-import { KeyboardAvoidingView, Modal, Pressable, View } from "react-native";
+import { useNavigation } from "@react-navigation/native";
+import { type ReactElement, type ReactNode, use, useEffect, useLayoutEffect } from "react";
+import {
+  BackHandler,
+  Keyboard,
+  KeyboardAvoidingView,
+  Modal,
+  Platform,
+  Pressable,
+  View,
+} from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { CoverHost } from "./CoverHost";
+import { CoverContext, CoverHost } from "./CoverHost";
 import { useAnimatedNumber } from "../../hooks/useAnimatedNumber";
 import { useTheme } from "../../theme/ThemeProvider";
+
+/** Android shows the dialog before its window has focus, and ignores a keyboard request until then. */
+const ANDROID_WINDOW_FOCUS_DELAY_MS = 150;
 
 interface ModalLayerProps {
   /** For screen readers. */
@@ -26,14 +38,28 @@ export function ModalLayer({ label, onClose, onShow, children }: ModalLayerProps
   const insets = useSafeAreaInsets();
   const opacity = useAnimatedNumber(1, 0);
   const scrimStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+  const isCovered = use(CoverContext) !== null;
+  const navigation = useNavigation();
+
+  // A new `KeyboardAvoidingView` does not know about a keyboard that is already up.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
+
+  // A modal would otherwise stay above a screen that opens over its own, as the reminder's does.
+  useEffect(() => navigation.addListener("blur", onClose), [navigation, onClose]);
+
+  function notifyShown(): void {
+    if (Platform.OS === "android") setTimeout(() => onShow?.(), ANDROID_WINDOW_FOCUS_DELAY_MS);
+    else onShow?.();
+  }
+
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={label}
-      onRequestClose={onClose}
-      onShow={onShow}
+      onRequestClose={isCovered ? BackHandler.exitApp : onClose}
+      onShow={notifyShown}
     >
       {/* On Android a modal is a separate window, outside the app's gesture root. */}
       <GestureHandlerRootView style={tw`flex-1`}>

@@ -1,5 +1,11 @@
 import { type ReactElement, type RefObject, useRef, useState } from "react";
-import { Pressable, type TextInput as NativeTextInput, View } from "react-native";
+import {
+  Keyboard,
+  Platform,
+  Pressable,
+  type TextInput as NativeTextInput,
+  View,
+} from "react-native";
 
 import { FieldMessage } from "./FieldMessage";
 import { getFieldBorderColor } from "./getFieldBorderColor";
@@ -51,6 +57,12 @@ export function NumberField({
   const fontSize = useFittedFontSize(fullText, TYPE_SCALE[variant].fontSize, insetWidth);
   const borderColor = getFieldBorderColor(isFocused, isInvalid);
 
+  function focusInput(): void {
+    // Android Back hides the keyboard but keeps the focus, and `focus` then does nothing.
+    if (Platform.OS === "android" && !Keyboard.isVisible()) ref.current?.blur();
+    ref.current?.focus();
+  }
+
   function changeFocus(hasFocus: boolean): void {
     setIsFocused(hasFocus);
     onFocusChange?.(hasFocus);
@@ -69,7 +81,7 @@ export function NumberField({
     <Pressable
       accessible={false}
       tabIndex={-1}
-      onPress={() => ref.current?.focus()}
+      onPress={focusInput}
       style={tw`rounded-control border bg-surface px-4 py-3 border-${borderColor}`}
     >
       <Text variant="caption" color="muted">

@@ -9,10 +9,11 @@ import { useNumberFormatter } from "../../formatting/FormatterProvider";
 import { useAnimatedNumber } from "../../hooks/useAnimatedNumber";
 import { CARD_INSET_WIDTH } from "../../theme/layout";
 import { useTheme } from "../../theme/ThemeProvider";
-import { TYPE_SCALE } from "../../theme/typography";
+import { LINE_HEIGHT_TOLERANCE, TYPE_SCALE } from "../../theme/typography";
 import { clamp } from "../../utils/clamp";
 
 const PERCENT_SIGN_SCALE = 0.52;
+const LINE_HEIGHT_RATIO = 1.2;
 const MAX_SLIDE_OFFSET = 10;
 
 interface RateFigureProps {
@@ -36,6 +37,7 @@ export function RateFigure({
   const text = ratePct ? formatPercent(ratePct) : "—";
   const color = isNegativeRate(ratePct) ? "heroNegative" : "heroText";
   const fontSize = useFittedFontSize(text, maxFontSize, insetWidth);
+  const lineHeight = Math.round(maxFontSize * LINE_HEIGHT_RATIO) - LINE_HEIGHT_TOLERANCE;
 
   const targetRate = ratePct?.toNumber() ?? 0;
   const animatedRate = useAnimatedNumber(targetRate);
@@ -55,7 +57,7 @@ export function RateFigure({
         color={color}
         numberOfLines={1}
         adjustsFontSizeToFit
-        style={{ fontSize, lineHeight: maxFontSize * 1.2, letterSpacing: -fontSize / 30 }}
+        style={{ fontSize, lineHeight, letterSpacing: -fontSize / 30 }}
       >
         {text.replace("%", "")}
         {ratePct && (

@@ -1,8 +1,9 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 
 import { Figure } from "./Figure";
 import { IconButton } from "./IconButton";
+import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { useServices } from "../../services/ServicesContext";
 import { useTheme } from "../../theme/ThemeProvider";
 
@@ -29,9 +30,12 @@ export function Stepper({
 }: StepperProps): ReactElement {
   const { tw } = useTheme();
   const { haptics } = useServices();
+  const [hasChanged, setHasChanged] = useState(false);
+  useAnnouncement(hasChanged ? valueText : undefined);
 
   function changeValue(nextValue: number): void {
     haptics.notifySelection();
+    setHasChanged(true);
     onChange(nextValue);
   }
 
@@ -44,7 +48,7 @@ export function Stepper({
         isDisabled={value <= minimum}
         onPress={() => changeValue(value - step)}
       />
-      <Figure aria-live="polite" variant="title" style={tw`min-w-13 text-center`}>
+      <Figure variant="title" style={tw`min-w-13 text-center`}>
         {valueText}
       </Figure>
       <IconButton

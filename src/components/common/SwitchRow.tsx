@@ -24,7 +24,8 @@ export function SwitchRow({
       {...rowProps}
       accessory={
         <Switch
-          aria-label={rowProps.title}
+          // `Switch` does not map `aria-label`.
+          accessibilityLabel={rowProps.title}
           value={isOn}
           disabled={isDisabled}
           onValueChange={onChange}

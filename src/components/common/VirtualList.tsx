@@ -1,12 +1,17 @@
-import type { ReactElement } from "react";
+import type { ReactElement, Ref } from "react";
 import { FlatList, type FlatListProps, View } from "react-native";
 
 import { useTheme } from "../../theme/ThemeProvider";
 
 export interface VirtualListProps<Item> extends Pick<
   FlatListProps<Item>,
-  "ListHeaderComponent" | "ListFooterComponent" | "ListEmptyComponent" | "contentContainerStyle"
+  | "ListHeaderComponent"
+  | "ListFooterComponent"
+  | "ListEmptyComponent"
+  | "contentContainerStyle"
+  | "onLayout"
 > {
+  ref?: Ref<FlatList<Item>>;
   items: readonly Item[];
   getKey(item: NoInfer<Item>): string | number;
   renderRow(item: Item): ReactElement;

@@ -1,24 +1,14 @@
 import type Decimal from "decimal.js";
 
-import { calculateMean, sumAmounts } from "../money";
+import { calculateMean } from "../money";
 import type { LockedMonth } from "../month";
-import { isBehindTarget } from "../monthFigures";
+import { getFlexFund, isBehindTarget } from "../monthFigures";
 
-const MOVING_AVERAGE_MONTH_COUNT = 3;
+export const MOVING_AVERAGE_MONTH_COUNT = 3;
 
-/**
- * Returns, for each of the last `monthCount` months, that month and up to two before it. A window
- * reaches before the range, so a point has the same average in every range.
- */
-export function getMovingWindows(
-  months: readonly LockedMonth[],
-  monthCount: number,
-): LockedMonth[][] {
-  const startIndex = Math.max(0, months.length - monthCount);
-  return months.slice(startIndex).map((_, offset) => {
-    const endIndex = startIndex + offset + 1;
-    return months.slice(Math.max(0, endIndex - MOVING_AVERAGE_MONTH_COUNT), endIndex);
-  });
+/** Returns the item at `index` and the two before it; fewer for the first two. */
+export function getMovingWindow<Item>(items: readonly Item[], index: number): Item[] {
+  return items.slice(Math.max(0, index + 1 - MOVING_AVERAGE_MONTH_COUNT), index + 1);
 }
 
 export function calculateMeanOf(
@@ -33,10 +23,11 @@ export function countMonthsOnTarget(months: readonly LockedMonth[]): number {
 }
 
 /** Returns the spending that would have met the target exactly. */
-export function calculateBudget({ spent, flexDelta }: LockedMonth): Decimal {
+export function calculateTargetSpending({ spent, flexDelta }: LockedMonth): Decimal {
   return spent.plus(flexDelta);
 }
 
 export function calculateFlexFundChange(months: readonly LockedMonth[]): Decimal {
-  return sumAmounts(months.map((month) => month.flexDelta));
+  const [{ flexFund, flexDelta }] = months;
+  return getFlexFund(months).minus(flexFund.minus(flexDelta));
 }

@@ -80,7 +80,7 @@ it.each([
   expect(screen.queryAllByText("Time for a backup")).toHaveLength(expectedCount);
 });
 
-it("remembers that the backup prompt was dismissed", async () => {
+it("persists the dismissal of the backup prompt", async () => {
   const environment = await renderApp({ data: buildData(repeatMonth(AHEAD_MONTH, 3)) });
   await pressButtons("Not now");
 

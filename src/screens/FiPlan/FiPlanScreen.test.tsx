@@ -47,3 +47,13 @@ it("returns to the earlier date when a mistyped snapshot is deleted", async () =
 
   expect(screen.getByText("June 2041")).toBeOnTheScreen();
 });
+
+it("keeps the sign when a negative net worth is updated", async () => {
+  await renderApp({ data: buildData([AHEAD_MONTH], { netWorth: -20_000 }) });
+  await pressButtons(/^Financial independence/, "Update");
+
+  await typeText("Net worth", "19000");
+  await pressButtons("Save");
+
+  expect(screen.getByLabelText("Net worth: −$19,000.00")).toBeOnTheScreen();
+});

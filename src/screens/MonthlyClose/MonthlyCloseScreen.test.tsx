@@ -69,6 +69,15 @@ describe("income", () => {
     expect((await database.dumpTables()).month[0].income_hundredths).toBe(400_000);
   });
 
+  it("blocks navigation while its text is invalid", async () => {
+    await openMonthlyClose([]);
+    await typeText("Take-home income", "4200.505");
+
+    await pressButtons("Back");
+
+    expect(screen.getByText("Leave without saving?")).toBeOnTheScreen();
+  });
+
   it("is stored by Retry after a failed write", async () => {
     const { database } = await openMonthlyClose([]);
     database.failWriteAt(1);
@@ -79,7 +88,7 @@ describe("income", () => {
     expect((await database.dumpTables()).month[0].income_hundredths).toBe(432_100);
   });
 
-  it("is not abandoned without a question after a failed write", async () => {
+  it("blocks navigation after a failed write", async () => {
     const { database } = await openMonthlyClose([]);
     database.failWriteAt(1);
     await typeText("Take-home income", "4321");
@@ -137,6 +146,24 @@ describe("an entry", () => {
     expect(screen.getByLabelText("Amount")).toHaveDisplayValue("84.");
   });
 
+  it("that was typed but not added reopens instead of the lock confirmation", async () => {
+    await pressButtons("Add spending");
+    await typeText("Amount", "1200");
+
+    await pressButtons("Close", "Lock month");
+
+    expect(screen.getByLabelText("Amount")).toHaveDisplayValue("1200");
+  });
+
+  it("is restored by Undo after a newer entry has reused its id", async () => {
+    await pressButtons(/^Rent/, "Delete");
+    await addSpending("5", "Tea");
+
+    await pressButtons("Undo");
+
+    expect(screen.getByLabelText("Total spent: $2,005.00")).toBeOnTheScreen();
+  });
+
   it("takes a recent label from a chip", async () => {
     await addSpending("5", "Tea");
     await pressButtons("Add spending");
@@ -182,7 +209,7 @@ describe("locking", () => {
     expect(screen.getByText("Income is over three times your usual.")).toBeOnTheScreen();
   });
 
-  it("happens once on a double tap", async () => {
+  it("commits once on a double tap", async () => {
     const { services } = await openMonthlyClose([DRAFT_MONTH]);
     await pressButtons("Lock month");
     const lockButton = screen.getByRole("button", { name: "Lock" });

@@ -68,7 +68,7 @@ it("offers no action where Pro cannot be sold", async () => {
   expect(screen.queryByRole("button", { name: /Retry|Buy|Restore/ })).toBeNull();
 });
 
-it("forgets the tapped item when it is closed without a purchase", async () => {
+it("clears the pending action when it is closed without a purchase", async () => {
   await openPaywall(createFakePurchaseService());
 
   await pressButtons("Close", "Settings", "Buy Pro", /^Buy Pro ·/, "Done", "Back");

@@ -1,6 +1,6 @@
 import { createMonthTicks } from "../../components/charts/axisTicks";
 import type { ChartData, ChartSeries } from "../../components/charts/chartData";
-import { createSeries } from "../../components/charts/createSeries";
+import { createConstantSeries, createSeries } from "../../components/charts/createSeries";
 import { calculateHistoricalBand } from "../../domain/historicalBand";
 import { hasHistoricalRange } from "../../domain/historicalRange";
 import { type Scenario, TRAJECTORY_YEAR_COUNT } from "../../domain/scenario";
@@ -42,17 +42,18 @@ export function buildTrajectoryChart(
   const series = [
     createSeries(
       { label: "This plan", kind: "area", color: "accent" },
-      MONTH_INDEXES.map((index) => scenario.balances[index]),
+      scenario.projection.yearlyBalances.slice(0, MONTH_INDEXES.length),
       formatAmount,
     ),
     createSeries(
       { label: "Today's pace", kind: "dashed", color: "muted" },
-      MONTH_INDEXES.map((index) => baseline.balances[index]),
+      baseline.projection.yearlyBalances.slice(0, MONTH_INDEXES.length),
       formatAmount,
     ),
-    createSeries(
+    createConstantSeries(
       { label: "FI number", kind: "line", color: "amber" },
-      MONTH_INDEXES.map(() => scenario.fiNumber),
+      scenario.fiNumber,
+      MONTH_INDEXES.length,
       formatAmount,
     ),
   ];

@@ -31,7 +31,7 @@ export function EntrySelectionFooter({
     <>
       {errorMessage !== null && <Banner variant="error" message={errorMessage} />}
       <View style={tw`-my-2 flex-row flex-wrap items-center justify-between gap-x-3`}>
-        <Figure aria-live="polite">{`Total ${formatAmount(sumEntries(selectedEntries))}`}</Figure>
+        <Figure accessibilityLiveRegion="polite">{`Total ${formatAmount(sumEntries(selectedEntries))}`}</Figure>
         <TextLink label={isEmpty ? "Select all" : "Select none"} onPress={toggleAll} />
       </View>
       <Button

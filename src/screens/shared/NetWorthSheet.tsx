@@ -17,7 +17,7 @@ export function NetWorthSheet({ onClose }: { onClose(): void }): ReactElement {
   const today = useStoreState((state) => state.today);
   const { formatAmount } = useAmountFormatter();
   const { errorMessage, runAction } = useAsyncAction();
-  const form = useNetWorthForm();
+  const form = useNetWorthForm(snapshot.amount.lessThan(0));
   const inputRef = useRef<TextInput>(null);
 
   function saveNetWorth(): Promise<void> {

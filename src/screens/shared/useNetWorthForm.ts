@@ -15,10 +15,10 @@ export interface NetWorthForm {
 }
 
 /** The sign is a separate control, because the iOS decimal keypad has no minus key. */
-export function useNetWorthForm(): NetWorthForm {
+export function useNetWorthForm(isInitiallyNegative: boolean = false): NetWorthForm {
   const { control, trigger } = useForm({
     mode: "onChange",
-    defaultValues: { amount: "", isNegative: false },
+    defaultValues: { amount: "", isNegative: isInitiallyNegative },
   });
   const signField = useController({ control, name: "isNegative" }).field;
   const field = useAmountController({

@@ -3,6 +3,7 @@ import { useState } from "react";
 import type { BannerProps } from "../../components/common";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
 import type { PurchaseService } from "../../services/purchases";
+import { useServices } from "../../services/ServicesContext";
 import { unlockPro } from "../../store/entitlementActions";
 import { useStore } from "../../store/StoreContext";
 
@@ -52,7 +53,7 @@ async function callStore(
 
 export function usePurchase(): Purchase {
   const store = useStore();
-  const { purchases, haptics } = store.services;
+  const { purchases, haptics } = useServices();
   const { isPending, runAction } = useAsyncAction();
   const [lastCall, setLastCall] = useState<StoreCall | null>(null);
   const [notice, setNotice] = useState<BannerProps | null>(null);

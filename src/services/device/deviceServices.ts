@@ -1,4 +1,5 @@
 import { hide as hideSplashScreen, preventAutoHideAsync } from "expo-splash-screen";
+import { Appearance } from "react-native";
 
 import { deviceAppLock } from "./deviceAppLock";
 import { openDeviceDatabase } from "./deviceDatabase";
@@ -17,6 +18,7 @@ export function createDeviceServices(): Services {
     openDatabase: openDeviceDatabase,
     getLocale: getDeviceLocale,
     hideSplashScreen,
+    setNativeColorScheme: Appearance.setColorScheme,
     appVersion: appConfig.expo.version,
     clock: { getNow: () => new Date() },
     haptics: deviceHaptics,

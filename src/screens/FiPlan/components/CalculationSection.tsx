@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from "react";
 
+import { WithdrawalRateSheet } from "./WithdrawalRateSheet";
 import { ListGroup, ListRow, SectionHeader, Text } from "../../../components/common";
 import type { ForecastBasis } from "../../../domain/fiForecast";
 import { REAL_RETURN_PCT } from "../../../domain/settings";
@@ -8,7 +9,6 @@ import { useTheme } from "../../../theme/ThemeProvider";
 import { formatMonth } from "../../../utils/formatDate";
 import { ALLOCATION_LABELS } from "../../../utils/labels";
 import { AllocationSheet } from "../../shared/AllocationSheet";
-import { WithdrawalRateSheet } from "../../shared/WithdrawalRateSheet";
 
 export function CalculationSection({ basis }: { basis: ForecastBasis }): ReactElement {
   const { tw } = useTheme();

@@ -26,9 +26,10 @@ const MILESTONE_TITLES: Record<Milestone["fiNumberPct"], string> = {
 function describeCoastDate(basis: ForecastBasis): string {
   const monthCount = calculateCoastMonthCount(basis);
   if (monthCount === 0) return "You are already there without saving any more.";
+  const condition = "If you never added to your savings or drew on them again, growth alone would";
   return monthCount === null
-    ? "If you stopped saving today, growth alone would not get there within 50 years."
-    : `If you stopped saving today, growth alone would get there in ${formatMonth(addMonths(basis.startMonth, monthCount))}.`;
+    ? `${condition} not get there within 50 years.`
+    : `${condition} get there in ${formatMonth(addMonths(basis.startMonth, monthCount))}.`;
 }
 
 export const MilestoneSection = memo(function MilestoneSection({

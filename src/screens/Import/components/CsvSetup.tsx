@@ -3,6 +3,11 @@ import type { ReactElement } from "react";
 import { ColumnMappingRows } from "./ColumnMappingRows";
 import { QuestionCard } from "./QuestionCard";
 import { Banner, ListGroup } from "../../../components/common";
+import { useAmountFormatter } from "../../../formatting/FormatterProvider";
+import { useAsyncAction } from "../../../hooks/useAsyncAction";
+import { savePreferences } from "../../../store/settingsActions";
+import { useStore } from "../../../store/StoreContext";
+import { HIDDEN_AMOUNT } from "../../../utils/amountFormatter";
 import { PickedFileRow } from "../../shared/PickedFileRow";
 import type { CsvPreview } from "../hooks/useCsvImport";
 
@@ -11,11 +16,22 @@ interface CsvSetupProps<Role extends string> {
   roleLabels: Readonly<Record<Role, string>>;
 }
 
+const QUOTED_NUMBER = /“[^“”\d]*\d[^“”]*”/g;
+
+/** A problem quotes raw cells, which do not pass through the amount formatter. */
+function formatProblems(problems: readonly string[], areAmountsHidden: boolean): string {
+  const text = problems.join("\n");
+  return areAmountsHidden ? text.replace(QUOTED_NUMBER, HIDDEN_AMOUNT) : text;
+}
+
 /** How the file is being read: its problems, its columns and the questions that it raised. */
 export function CsvSetup<Role extends string>({
   preview,
   roleLabels,
 }: CsvSetupProps<Role>): ReactElement {
+  const store = useStore();
+  const { isHidden } = useAmountFormatter();
+  const { errorMessage, runAction } = useAsyncAction();
   const { result, answeredQuestions, overrides } = preview;
   const questions =
     result.status === "needsAnswer" ? [...answeredQuestions, result.question] : answeredQuestions;
@@ -23,7 +39,17 @@ export function CsvSetup<Role extends string>({
     <>
       {result.status === "needsColumns" && <Banner variant="warning" message={result.message} />}
       {result.status === "invalid" && (
-        <Banner variant="error" message={result.problems.join("\n")} />
+        <Banner variant="error" message={formatProblems(result.problems, isHidden)} />
+      )}
+      {isHidden && (
+        <Banner
+          variant="info"
+          message={errorMessage ?? "Amounts are hidden. Show them to check this file."}
+          action={{
+            label: "Show",
+            onPress: () => runAction(() => savePreferences(store, { areAmountsHidden: false })),
+          }}
+        />
       )}
       <ListGroup>
         <PickedFileRow fileName={preview.file.name} picker={preview.picker} />

@@ -34,6 +34,12 @@ export function MonthImportOptions({
       isRelevant: lockedMonths.length > 0,
     },
     {
+      key: "replacesCurrentDraft",
+      title: `Use the file's ${formatMonthName(currentMonth.month)}`,
+      subtitle: "Erases the draft you have started",
+      isRelevant: plan.months.some(({ action }) => action === "skipDraft"),
+    },
+    {
       key: "locksCurrentMonth",
       title: `Lock ${formatMonthName(currentMonth.month)} too`,
       subtitle: "It has days left, so it otherwise arrives as your draft",

@@ -1,5 +1,4 @@
 import { type ReactElement, type ReactNode, useMemo, useState } from "react";
-import { useShallow } from "zustand/react/shallow";
 
 import { MonthImportDialog } from "./MonthImportDialog";
 import { MonthImportOptions } from "./MonthImportOptions";
@@ -15,12 +14,13 @@ import {
 import { getMonthOrdinal } from "../../../domain/yearMonth";
 import { getSettings } from "../../../store/selectors";
 import type { StoreState } from "../../../store/state";
-import { useStoreState } from "../../../store/StoreContext";
+import { useStore } from "../../../store/StoreContext";
 import { formatCount } from "../../../utils/formatCount";
 import { formatMonth } from "../../../utils/formatDate";
 
 const DEFAULT_OPTIONS: ImportOptions = {
   replacesMonths: false,
+  replacesCurrentDraft: false,
   locksCurrentMonth: false,
   recordsZeroIncomeAsOne: false,
 };
@@ -52,7 +52,9 @@ export function MonthImportPreview({
   children,
   ...frameProps
 }: MonthImportPreviewProps): ReactElement {
-  const context = useStoreState(useShallow(getImportContext));
+  const store = useStore();
+  // Read once, so that the finished import does not re-plan while the screen closes.
+  const [context] = useState(() => getImportContext(store.getState()));
   const [options, setOptions] = useState(DEFAULT_OPTIONS);
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const plan = useMemo(

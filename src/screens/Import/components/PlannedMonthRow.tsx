@@ -13,6 +13,7 @@ import { LOCK_WARNING_LABELS } from "../../../utils/labels";
 
 const ACTION_NOTES: Record<Exclude<ImportAction, "lock">, string> = {
   draft: "Arrives as your draft",
+  skipDraft: "Skipped: your own draft is kept",
   skipLocked: "Skipped: already locked",
   skipEarlier: "Skipped: earlier than your first locked month",
   skipFuture: "Skipped: has not started yet",

@@ -1,5 +1,4 @@
 import { type ReactElement, useCallback, useState } from "react";
-import { Keyboard } from "react-native";
 
 import { AddEntrySheet } from "./AddEntrySheet";
 import { CopyEntriesSheet } from "./CopyEntriesSheet";
@@ -28,6 +27,7 @@ import { formatMonth, formatMonthName } from "../../../utils/formatDate";
 import { getSpendingTitle } from "../../../utils/labels";
 import { useDraftForm } from "../hooks/useDraftForm";
 import { EMPTY_ENTRY_TEXT } from "../hooks/useEntryForm";
+import { useFieldAutoScroll } from "../hooks/useFieldAutoScroll";
 
 type OpenModal = { name: "add" | "copy" | "lock" } | { name: "edit"; entry: SpendEntry };
 
@@ -37,17 +37,19 @@ export function DraftEditor({ draft }: { draft: DraftMonth }): ReactElement {
     validateMonthHasStarted(draft, state.currentMonth),
   );
   const form = useDraftForm(draft);
+  const { listRef, measureList, measureFields, setIsFocused } = useFieldAutoScroll();
   const [modal, setModal] = useState<OpenModal | null>(null);
   const [deletedEntry, setDeletedEntry] = useState<SpendEntry | null>(null);
   const [unsavedEntryText, setUnsavedEntryText] = useState(EMPTY_ENTRY_TEXT);
+  const hasUnsavedEntry = unsavedEntryText.amount.trim() !== "";
 
   const openEditSheet = useCallback((entry: SpendEntry) => setModal({ name: "edit", entry }), []);
   const dismissUndo = useCallback(() => setDeletedEntry(null), []);
   const closeModal = (): void => setModal(null);
 
   async function openLockDialog(): Promise<void> {
-    Keyboard.dismiss();
-    if (await form.saveFields()) setModal({ name: "lock" });
+    if (hasUnsavedEntry) setModal({ name: "add" });
+    else if (await form.saveFields()) setModal({ name: "lock" });
   }
 
   const copyLink = lastMonth?.spent.greaterThan(0)
@@ -67,6 +69,13 @@ export function DraftEditor({ draft }: { draft: DraftMonth }): ReactElement {
       )}
       {deletedEntry && (
         <UndoBanner key={deletedEntry.id} entry={deletedEntry} onDismiss={dismissUndo} />
+      )}
+      {hasUnsavedEntry && (
+        <Banner
+          variant="warning"
+          message="You started an entry but have not added it."
+          action={{ label: "Discard", onPress: () => setUnsavedEntryText(EMPTY_ENTRY_TEXT) }}
+        />
       )}
       <ButtonRow>
         <Button
@@ -88,6 +97,8 @@ export function DraftEditor({ draft }: { draft: DraftMonth }): ReactElement {
   return (
     <>
       <ListScreen
+        ref={listRef}
+        onLayout={measureList}
         header={
           <Header
             title="Monthly Close"
@@ -113,7 +124,13 @@ export function DraftEditor({ draft }: { draft: DraftMonth }): ReactElement {
           targetPct={form.target.amount}
           spent={draft.spent}
         />
-        <DraftFields form={form} lastMonth={lastMonth} hasEntries={draft.entries.length > 0} />
+        <DraftFields
+          onFocusChange={setIsFocused}
+          onLayout={measureFields}
+          form={form}
+          lastMonth={lastMonth}
+          hasEntries={draft.entries.length > 0}
+        />
         {!lastMonth && <FirstMonthRow firstMonth={draft} />}
         <SectionHeader title={getSpendingTitle(draft.entries.length)} link={copyLink} />
       </ListScreen>
@@ -141,7 +158,7 @@ export function DraftEditor({ draft }: { draft: DraftMonth }): ReactElement {
         <CopyEntriesSheet sourceMonth={lastMonth} onClose={closeModal} />
       )}
       {modal?.name === "lock" && <LockDialog draft={draft} onCancel={closeModal} />}
-      <UnsavedChangesGuard hasUnsavedChanges={form.saveErrorMessage !== null} />
+      <UnsavedChangesGuard hasUnsavedChanges={form.hasUnsavedText || hasUnsavedEntry} />
     </>
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
+import { type LayoutChangeEvent, View } from "react-native";
 
 import { AmountField, Chip, FieldMessage, NumberField } from "../../../components/common";
 import type { LockedMonth } from "../../../domain/month";
@@ -18,9 +18,17 @@ interface DraftFieldsProps {
   form: DraftForm;
   lastMonth: LockedMonth | undefined;
   hasEntries: boolean;
+  onFocusChange(isFocused: boolean): void;
+  onLayout(event: LayoutChangeEvent): void;
 }
 
-export function DraftFields({ form, lastMonth, hasEntries }: DraftFieldsProps): ReactElement {
+export function DraftFields({
+  form,
+  lastMonth,
+  hasEntries,
+  onFocusChange,
+  onLayout,
+}: DraftFieldsProps): ReactElement {
   const { tw } = useTheme();
   const { formatAmount } = useAmountFormatter();
   const { decimalSeparator } = useNumberFormatter();
@@ -31,8 +39,13 @@ export function DraftFields({ form, lastMonth, hasEntries }: DraftFieldsProps): 
   const incomeMessage = income.validationMessage ?? undefined;
   const incomeError = isUntouched ? undefined : incomeMessage;
 
+  function changeFocus(isFocused: boolean): void {
+    form.updateFallback();
+    onFocusChange(isFocused);
+  }
+
   return (
-    <View style={tw`gap-1.5`}>
+    <View style={tw`gap-1.5`} onLayout={onLayout}>
       <View style={[tw`flex-row`, { gap: FIELD_GAP }]}>
         <View style={tw`flex-1`}>
           <AmountField
@@ -44,7 +57,7 @@ export function DraftFields({ form, lastMonth, hasEntries }: DraftFieldsProps): 
             isInvalid={incomeError !== undefined}
             insetWidth={CARD_INSET_WIDTH + FIELD_GAP + targetWidth}
             onChangeText={form.changeIncome}
-            onFocusChange={form.updateFallback}
+            onFocusChange={changeFocus}
           />
         </View>
         <View style={{ width: targetWidth }}>
@@ -56,7 +69,7 @@ export function DraftFields({ form, lastMonth, hasEntries }: DraftFieldsProps): 
             text={target.text}
             isInvalid={target.errorMessage !== undefined}
             onChangeText={form.changeTarget}
-            onFocusChange={form.updateFallback}
+            onFocusChange={changeFocus}
           />
         </View>
       </View>

@@ -4,7 +4,7 @@ import { Banner } from "../../../components/common";
 import type { SpendEntry } from "../../../domain/month";
 import { useAsyncAction } from "../../../hooks/useAsyncAction";
 import { restoreEntry } from "../../../store/entryActions";
-import { useStore, useStoreState } from "../../../store/StoreContext";
+import { useStore } from "../../../store/StoreContext";
 
 const UNDO_TIMEOUT_MS = 10_000;
 
@@ -14,11 +14,8 @@ interface UndoBannerProps {
   onDismiss(): void;
 }
 
-export function UndoBanner({ entry, onDismiss }: UndoBannerProps): ReactElement | null {
+export function UndoBanner({ entry, onDismiss }: UndoBannerProps): ReactElement {
   const store = useStore();
-  const isIdReused = useStoreState((state) =>
-    state.draft?.entries.some(({ id }) => id === entry.id),
-  );
   const { errorMessage, runAction } = useAsyncAction();
 
   useEffect(() => {
@@ -27,7 +24,6 @@ export function UndoBanner({ entry, onDismiss }: UndoBannerProps): ReactElement 
     return () => clearTimeout(timeout);
   }, [errorMessage, onDismiss]);
 
-  if (isIdReused) return null;
   return (
     <Banner
       variant={errorMessage === null ? "success" : "error"}

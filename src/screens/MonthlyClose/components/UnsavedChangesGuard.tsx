@@ -4,7 +4,7 @@ import { type ReactElement, useState } from "react";
 import { Dialog } from "../../../components/common";
 import { useStackNavigation } from "../../../navigation/routes";
 
-/** Asks before the screen closes with typed text that could not be saved. */
+/** Asks before the screen closes with typed text that is not saved. */
 export function UnsavedChangesGuard({
   hasUnsavedChanges,
 }: {
@@ -20,7 +20,7 @@ export function UnsavedChangesGuard({
       icon="alert-circle-outline"
       iconColor="amber"
       title="Leave without saving?"
-      message="Your last change to the income or target has not been saved."
+      message="Something you typed is not saved yet. The rest of your draft is safe."
       cancelLabel="Stay"
       confirmButton={{
         variant: "destructive",

@@ -20,6 +20,8 @@ export interface DraftForm {
   /** The typed values, or null while either is invalid. Its income is above 0. */
   readonly totals: MonthTotals | null;
   readonly saveErrorMessage: string | null;
+  /** Whether a field shows invalid text, or text whose write failed. */
+  readonly hasUnsavedText: boolean;
   changeIncome(text: string): void;
   changeTarget(text: string): void;
   /** Call it when a field gains or loses focus. */
@@ -50,10 +52,15 @@ export function useDraftForm(draft: DraftMonth): DraftForm {
   // Stored for invalid text. Otherwise "20000000" would leave its valid prefix 2000000 in the draft.
   const fallbackRef = useRef<DraftFields>(draft);
 
+  function isZeroText(text: string): boolean {
+    return parseAmount(text.trim() || "0", decimalSeparator)?.isZero() ?? false;
+  }
+
   function readFields(incomeText: string, targetText: string): DraftFields {
-    const isIncomeZero = parseAmount(incomeText.trim() || "0", decimalSeparator)?.isZero();
     return {
-      income: isIncomeZero ? ZERO : (income.readAmount(incomeText) ?? fallbackRef.current.income),
+      income: isZeroText(incomeText)
+        ? ZERO
+        : (income.readAmount(incomeText) ?? fallbackRef.current.income),
       targetPct: target.readAmount(targetText) ?? fallbackRef.current.targetPct,
     };
   }
@@ -75,6 +82,8 @@ export function useDraftForm(draft: DraftMonth): DraftForm {
     totals: income.amount &&
       target.amount && { income: income.amount, targetPct: target.amount, spent: draft.spent },
     saveErrorMessage,
+    hasUnsavedText:
+      saveErrorMessage !== null || !target.amount || (!income.amount && !isZeroText(income.text)),
     changeIncome(text) {
       income.setText(text);
       void saveTexts(text, target.text);

@@ -2,7 +2,6 @@ import { type ReactElement, useState } from "react";
 
 import { Insight } from "./Insight";
 import { SegmentedControl } from "../../../components/common";
-import { getMovingWindows } from "../../../domain/insights/trends";
 import type { InsightContent, InsightInput } from "../content/insightContent";
 import type { TrendInput } from "../content/trendContent";
 
@@ -26,7 +25,8 @@ export function TrendInsight({
   const content = buildContent({
     ...input,
     months: input.months.slice(-monthCount),
-    windows: hasMovingAverage ? getMovingWindows(input.months, monthCount) : null,
+    history: input.months,
+    hasMovingAverage,
   });
   const rangeControl = input.months.length > RANGE_MONTH_COUNTS.oneYear && (
     <SegmentedControl

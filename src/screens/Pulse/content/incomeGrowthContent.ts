@@ -3,7 +3,7 @@ import { createSeries } from "../../../components/charts/createSeries";
 import { calculateIncomeGrowth } from "../../../domain/insights/incomeGrowth";
 import { getAmountSign } from "../../../domain/money";
 import { getSignColor } from "../../../theme/signColors";
-import { formatPeriod, formatShortMonth } from "../../../utils/formatDate";
+import { formatMonthRange, formatShortMonth } from "../../../utils/formatDate";
 
 const MAX_DISPLAYED_GROWTH_PCT = 999;
 const COMPARISONS = { [-1]: "lower than", 0: "about the same as", 1: "higher than" };
@@ -23,7 +23,7 @@ export function buildIncomeGrowth({
       ? `over ${MAX_DISPLAYED_GROWTH_PCT}%`
       : `${sign > 0 ? "+" : ""}${formatPercent(roundedPct)}`,
     headlineColor: getSignColor(roundedPct),
-    sentence: `Income in ${formatPeriod(recentMonths)} was ${COMPARISONS[sign]} in ${formatPeriod(earlierMonths)}.`,
+    sentence: `Income in ${formatMonthRange(recentMonths)} was ${COMPARISONS[sign]} in ${formatMonthRange(earlierMonths)}.`,
     chart: {
       ...createCalendarAxis(recentMonths.map(({ month }) => month)),
       formatPointTitle: (index) =>

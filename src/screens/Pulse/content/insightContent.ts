@@ -10,7 +10,7 @@ import type { AmountFormatter } from "../../../utils/amountFormatter";
 import { formatMonth, formatMonthName, formatShortMonthName } from "../../../utils/formatDate";
 import type { NumberFormatter } from "../../../utils/numberFormatter";
 
-const MIN_CHART_RATE_PCT = -100;
+export const MIN_CHART_RATE_PCT = -100;
 const MIN_RATE_SPAN_PCT = 10;
 
 export interface InsightInput extends AmountFormatter, NumberFormatter {

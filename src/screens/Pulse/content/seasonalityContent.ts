@@ -11,7 +11,7 @@ import {
   calculateYearOverYear,
 } from "../../../domain/insights/seasonality";
 import { getRateColor } from "../../../theme/signColors";
-import { formatMonthName, formatPeriod } from "../../../utils/formatDate";
+import { formatMonthName, formatMonthRange } from "../../../utils/formatDate";
 
 export function buildSeasonality(input: InsightInput): InsightContent {
   const { months, formatPercent } = input;
@@ -48,7 +48,7 @@ export function buildYearOverYear(input: InsightInput): InsightContent {
     title: "Year over year",
     headline: formatPercent(recentRatePct),
     headlineColor: getRateColor(recentRatePct),
-    sentence: `Your rate in ${formatPeriod(recentMonths)}, against ${formatPercent(earlierRatePct)} a year earlier.`,
+    sentence: `Your rate in ${formatMonthRange(recentMonths)}, against ${formatPercent(earlierRatePct)} a year earlier.`,
     chart: {
       ...createCalendarAxis(recentMonths.map(({ month }) => month)),
       ...createRateAxis(input),

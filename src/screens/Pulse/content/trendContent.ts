@@ -4,11 +4,17 @@ import {
   createTimeAxis,
   type InsightContent,
   type InsightInput,
+  MIN_CHART_RATE_PCT,
 } from "./insightContent";
+import { createMovingAverageSeries } from "./movingAverageSeries";
 import type { ChartData, ChartSeries } from "../../../components/charts/chartData";
-import { createSeries, type SeriesStyle } from "../../../components/charts/createSeries";
 import {
-  calculateBudget,
+  createConstantSeries,
+  createSeries,
+  type SeriesStyle,
+} from "../../../components/charts/createSeries";
+import {
+  calculateTargetSpending,
   calculateFlexFundChange,
   calculateMeanOf,
   countMonthsOnTarget,
@@ -19,17 +25,23 @@ import { calculateOverallRatePct, getFlexFund } from "../../../domain/monthFigur
 import { getRateColor, getSignColor } from "../../../theme/signColors";
 import { formatMonthName } from "../../../utils/formatDate";
 
-const AVERAGE_STYLE: SeriesStyle = { label: "3-month average", kind: "dashed", color: "violet" };
-
 export interface TrendInput extends InsightInput {
   /** The months in the selected range. */
   readonly months: readonly LockedMonth[];
-  /** The moving-average window of each of `months`, or null in beginner mode. */
-  readonly windows: readonly LockedMonth[][] | null;
+  /** Every locked month. */
+  readonly history: readonly LockedMonth[];
+  readonly hasMovingAverage: boolean;
 }
 
 function buildAmountChart(
-  { months, windows, formatAmount, formatSignedAmount, formatCompactAmount }: TrendInput,
+  {
+    months,
+    history,
+    hasMovingAverage,
+    formatAmount,
+    formatSignedAmount,
+    formatCompactAmount,
+  }: TrendInput,
   field: "income" | "spent" | "flexFund",
   style: SeriesStyle,
   referenceSeries?: ChartSeries,
@@ -42,21 +54,34 @@ function buildAmountChart(
       formatValue,
     ),
   ];
-  if (windows) {
+  if (hasMovingAverage) {
     series.push(
-      createSeries(
-        AVERAGE_STYLE,
-        windows.map((window) => calculateMeanOf(window, field)),
-        formatValue,
-      ),
+      createMovingAverageSeries({
+        history,
+        monthCount: months.length,
+        getValue: (month) => month[field].toNumber(),
+        formatAverage: (window) => formatValue(calculateMeanOf(window, field)),
+      }),
     );
   }
   if (referenceSeries) series.push(referenceSeries);
   return { ...createTimeAxis(months), series, formatAxisValue: formatCompactAmount };
 }
 
+/** The income-weighted mean of rates equals total saving over total income. */
+function createRateAverageSeries({ months, history, formatPercent }: TrendInput): ChartSeries {
+  return createMovingAverageSeries({
+    history,
+    monthCount: months.length,
+    minimum: MIN_CHART_RATE_PCT,
+    getValue: ({ ratePct }) => ratePct.toNumber(),
+    getWeight: ({ income }) => income.toNumber(),
+    formatAverage: (window) => formatPercent(calculateOverallRatePct(window)),
+  });
+}
+
 export function buildRateTrend(input: TrendInput): InsightContent {
-  const { months, windows, formatPercent } = input;
+  const { months, formatPercent } = input;
   const overallRatePct = calculateOverallRatePct(months);
   const series = [
     createRateSeries(
@@ -64,9 +89,7 @@ export function buildRateTrend(input: TrendInput): InsightContent {
       months.map(({ ratePct }) => ratePct),
       input,
     ),
-    ...(windows
-      ? [createRateSeries(AVERAGE_STYLE, windows.map(calculateOverallRatePct), input)]
-      : []),
+    ...(input.hasMovingAverage ? [createRateAverageSeries(input)] : []),
     createRateSeries(
       { label: "Target", kind: "dotted", color: "amber" },
       months.map(({ targetPct }) => targetPct),
@@ -89,9 +112,10 @@ export function buildIncomeTrajectory(input: TrendInput): InsightContent {
   const difference = lastMonth.income.minus(meanIncome);
   const gap = formatAmount(difference.abs());
   const comparison = { [-1]: `was ${gap} below`, 0: "matched", 1: `was ${gap} above` };
-  const meanSeries = createSeries(
-    { label: "Mean", kind: "dotted", color: "amber" },
-    months.map(() => meanIncome),
+  const meanSeries = createConstantSeries(
+    { label: "Average", kind: "dotted", color: "amber" },
+    meanIncome,
+    months.length,
     formatAmount,
   );
   return {
@@ -114,7 +138,7 @@ export function buildSpendingPattern(input: TrendInput): InsightContent {
   const comparison = { [-1]: `is ${gap} over`, 0: "matches", 1: `is ${gap} under` };
   const budgetSeries = createSeries(
     { label: "Budget", kind: "dotted", color: "amber" },
-    months.map(calculateBudget),
+    months.map(calculateTargetSpending),
     formatAmount,
   );
   return {

@@ -5,7 +5,7 @@ import { ListGroup, ListRow, SectionHeader } from "../../../components/common";
 import { getLockedMonthRecords } from "../../../database/financialData";
 import { useStoreState } from "../../../store/StoreContext";
 import { formatCount } from "../../../utils/formatCount";
-import { formatDay, formatMonth, formatPeriod } from "../../../utils/formatDate";
+import { formatDay, formatMonth, formatMonthRange } from "../../../utils/formatDate";
 
 export function BackupSummary({ backup }: { backup: Backup }): ReactElement {
   const today = useStoreState((state) => state.today);
@@ -19,7 +19,7 @@ export function BackupSummary({ backup }: { backup: Backup }): ReactElement {
         <ListRow title="Saved on" value={formatDay(backup.createdAt, today)} />
         <ListRow
           title="Locked"
-          subtitle={lockedMonths.length > 0 ? formatPeriod(lockedMonths) : undefined}
+          subtitle={lockedMonths.length > 0 ? formatMonthRange(lockedMonths) : undefined}
           value={formatCount(lockedMonths.length, "month")}
         />
         <ListRow title="Draft" value={draft ? formatMonth(draft) : "None"} />

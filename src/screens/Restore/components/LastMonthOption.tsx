@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import type { Backup } from "../../../backup/backupFormat";
 import { ListGroup, SwitchRow } from "../../../components/common";
 import { getLockedMonthRecords } from "../../../database/financialData";
-import type { YearMonth } from "../../../domain/yearMonth";
+import { addMonths, type YearMonth } from "../../../domain/yearMonth";
 import { MonthPickerRow } from "../../shared/MonthPickerRow";
 
 interface LastMonthOptionProps {
@@ -35,7 +35,7 @@ export function LastMonthOption({
         <MonthPickerRow
           title="Last month to keep"
           value={lastMonth}
-          minimum={lockedMonths[0]}
+          minimum={addMonths(lockedMonths[0], -1)}
           maximum={latestMonth}
           onChange={onChange}
         />

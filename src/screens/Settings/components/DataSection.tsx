@@ -1,37 +1,22 @@
 import type { ReactElement } from "react";
 
 import { Banner, ListGroup, ListRow, SectionHeader } from "../../../components/common";
-import { buildMonthsCsv } from "../../../csv/buildMonthsCsv";
-import { ValidationError } from "../../../domain/validation";
 import { useAsyncAction } from "../../../hooks/useAsyncAction";
 import { useStackNavigation } from "../../../navigation/routes";
-import { useServices } from "../../../services/ServicesContext";
-import { useStoreState } from "../../../store/StoreContext";
-import { formatIsoDay } from "../../../utils/formatDate";
+import { shareMonthsCsv } from "../../../store/shareMonthsCsv";
+import { useStore, useStoreState } from "../../../store/StoreContext";
 import { formatLastBackup } from "../../shared/formatLastBackup";
 import { ProPill } from "../../shared/ProPill";
 import { useProGate } from "../../shared/useProGate";
 
 export function DataSection(): ReactElement {
   const navigation = useStackNavigation();
-  const { clock, files } = useServices();
+  const store = useStore();
   const { isPro, requirePro } = useProGate();
-  const lockedMonths = useStoreState((state) => state.lockedMonths);
   const lastBackup = useStoreState(formatLastBackup);
   const { isPending, errorMessage, runAction } = useAsyncAction(
     "Could not export the file. Check that your phone has free storage and try again.",
   );
-
-  async function exportCsv(): Promise<void> {
-    if (lockedMonths.length === 0)
-      throw new ValidationError("Lock a month first: there is nothing to export yet.");
-    await files.shareFile({
-      baseName: `keeprate-months-${formatIsoDay(clock.getNow())}`,
-      type: "csv",
-      content: buildMonthsCsv(lockedMonths),
-      encoding: "utf8",
-    });
-  }
 
   return (
     <>
@@ -44,7 +29,7 @@ export function DataSection(): ReactElement {
           title="Export CSV"
           accessory={!isPro && <ProPill />}
           isDisabled={isPending}
-          onPress={() => requirePro(() => runAction(exportCsv))}
+          onPress={() => requirePro(() => runAction(() => shareMonthsCsv(store)))}
         />
         <ListRow
           icon="document-text-outline"

@@ -40,7 +40,7 @@ export function ProSection(): ReactElement {
           />
         </ListGroup>
       )}
-      {notice && <Banner {...notice} />}
+      {notice && (!isPro || notice.variant === "success") && <Banner {...notice} />}
     </>
   );
 }

@@ -32,7 +32,7 @@ export function CrossingMarker({
   const { tw } = useTheme();
   const { formatCompactAmount } = useAmountFormatter();
   const { xScale, yScale, plotLeft, plotRight, plotBottom } = layout;
-  const { monthCount, balances } = scenario;
+  const { monthCount, projection } = scenario;
   const fiNumber = scenario.fiNumber.toNumber();
   const lineY = yScale(fiNumber);
   const caption = (
@@ -47,7 +47,7 @@ export function CrossingMarker({
   if (monthCount === null || monthCount > CHART_MONTH_COUNT) return caption;
 
   const x = xScale(monthCount);
-  const y = yScale(balances[monthCount].toNumber());
+  const y = yScale(projection.getBalance(monthCount).toNumber());
   const calloutX = clamp(x, plotLeft + CALLOUT_WIDTH / 2, plotRight - CALLOUT_WIDTH / 2);
   const calloutY = Math.max(y - CALLOUT_OFFSET, 0);
   return (

@@ -34,24 +34,34 @@ export function SavingsRateLever({ scenario, onChange }: SavingsRateLeverProps):
         <Text variant="strong">Savings rate</Text>
         <Figure>{formatPercent(ratePct)}</Figure>
       </View>
-      <Slider
-        testID="savings-rate-slider"
-        accessibilityLabel="Savings rate"
-        accessibilityValue={{ text: formatPercent(ratePct) }}
+      {/* The native slider never emits its accessibility actions, so this view handles them. */}
+      <View
+        accessible
+        accessibilityRole="adjustable"
+        aria-label="Savings rate"
+        aria-valuemin={0}
+        aria-valuemax={MAX_TARGET_PCT}
         aria-valuenow={thumbPct}
+        aria-valuetext={formatPercent(ratePct)}
         accessibilityActions={ACCESSIBILITY_ACTIONS}
         onAccessibilityAction={stepRate}
-        tapToSeek
-        minimumValue={0}
-        maximumValue={MAX_TARGET_PCT}
-        step={1}
-        value={thumbPct}
-        onValueChange={(savingsRatePct) => onChange({ savingsRatePct })}
-        minimumTrackTintColor={palette.accent}
-        maximumTrackTintColor={palette.inputBorder}
-        thumbTintColor={colorScheme === "dark" ? palette.text : palette.accent}
-        style={tw`h-11`}
-      />
+      >
+        <Slider
+          testID="savings-rate-slider"
+          accessibilityRole="none"
+          importantForAccessibility="no"
+          tapToSeek
+          minimumValue={0}
+          maximumValue={MAX_TARGET_PCT}
+          step={1}
+          value={thumbPct}
+          onValueChange={(savingsRatePct) => onChange({ savingsRatePct })}
+          minimumTrackTintColor={palette.accent}
+          maximumTrackTintColor={palette.inputBorder}
+          thumbTintColor={colorScheme === "dark" ? palette.text : palette.accent}
+          style={tw`h-11`}
+        />
+      </View>
       <Text variant="caption" color="muted">
         {monthlySaving.lessThan(0) ? "Overspend by" : "Save"} {formatAmount(monthlySaving.abs())}{" "}
         and retire on {formatAmount(monthlySpend)} a month.

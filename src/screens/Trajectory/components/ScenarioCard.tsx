@@ -31,7 +31,7 @@ export function ScenarioCard({ scenario, baseline, startMonth }: ScenarioCardPro
     formatCrossingMonth(startMonth, monthCount, formatMonth);
   const summary =
     `Chart of net worth, from ${formatAmount(scenario.netWorth)} to ` +
-    `${formatAmount(scenario.balances[CHART_MONTH_COUNT])} in 30 years, ` +
+    `${formatAmount(scenario.projection.getBalance(CHART_MONTH_COUNT))} in 30 years, ` +
     `against an FI number of ${formatAmount(scenario.fiNumber)}.`;
 
   return (

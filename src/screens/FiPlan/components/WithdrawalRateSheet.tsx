@@ -1,17 +1,17 @@
 import Decimal from "decimal.js";
 import { type ReactElement, useState } from "react";
 
-import { MarketDataCredit } from "./MarketDataCredit";
-import { Button, ListGroup, ListRow, Sheet, Stepper, Text } from "../../components/common";
-import { calculateFiForecast } from "../../domain/fiForecast";
-import { STOCK_SHARE_PCT, WITHDRAWAL_RATE_RANGE_PCT } from "../../domain/settings";
-import { calculateWithdrawalSurvival } from "../../domain/withdrawalSurvival";
-import { useNumberFormatter } from "../../formatting/FormatterProvider";
-import { useAsyncAction } from "../../hooks/useAsyncAction";
-import { getLatestSnapshot, getSettings } from "../../store/selectors";
-import { saveSettings } from "../../store/settingsActions";
-import { useStore, useStoreState } from "../../store/StoreContext";
-import { describeForecast } from "../../utils/describeForecast";
+import { Button, ListGroup, ListRow, Sheet, Stepper, Text } from "../../../components/common";
+import { calculateFiForecast } from "../../../domain/fiForecast";
+import { STOCK_SHARE_PCT, WITHDRAWAL_RATE_RANGE_PCT } from "../../../domain/settings";
+import { calculateWithdrawalSurvival } from "../../../domain/withdrawalSurvival";
+import { useNumberFormatter } from "../../../formatting/FormatterProvider";
+import { useAsyncAction } from "../../../hooks/useAsyncAction";
+import { getLatestSnapshot, getSettings } from "../../../store/selectors";
+import { saveSettings } from "../../../store/settingsActions";
+import { useStore, useStoreState } from "../../../store/StoreContext";
+import { describeForecast } from "../../../utils/describeForecast";
+import { MarketDataCredit } from "../../shared/MarketDataCredit";
 
 const RETIREMENT_YEAR_COUNTS = [30, 50];
 
