@@ -28,7 +28,10 @@ export default defineConfig({
       args: ["--disable-gpu"],
     },
   },
-  webServer: { command: `sirv dev/dist --dev --quiet --host 127.0.0.1 --port ${PORT}`, port: PORT },
+  webServer: {
+    command: `sirv dev/dist --etag --quiet --host 127.0.0.1 --port ${PORT}`,
+    port: PORT,
+  },
   projects: [
     { name: "e2e", testDir: "e2e", testMatch: "*.spec.ts" },
     { name: "screenshots", testDir: "e2e", testMatch: "screenshots.ts" },

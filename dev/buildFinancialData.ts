@@ -1,4 +1,5 @@
-import type { FinancialData, MonthRecord, SettingsRecord } from "../src/database/financialData";
+import type { FinancialData, SettingsRecord } from "../src/database/financialData";
+import type { MonthRecord } from "../src/database/monthRecords";
 import { addMonths, type YearMonth } from "../src/domain/yearMonth";
 
 export interface MonthSpec {

@@ -1,6 +1,6 @@
 import * as v from "valibot";
 
-import type { MonthRecord } from "../database/financialData";
+import type { MonthRecord } from "../database/monthRecords";
 import {
   HIGH_DENOMINATION_INCOME_LIMIT,
   MAX_ENTRY_COUNT,

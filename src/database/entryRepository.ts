@@ -18,16 +18,14 @@ interface EntryRow {
   created_at: string;
 }
 
-/** Returns the entries of a month whose id is above `afterEntryId`, in ascending id order. */
 export async function selectEntries(
   connection: DatabaseConnection,
   monthId: number,
-  afterEntryId: number = 0,
 ): Promise<SpendEntry[]> {
   const rows = await connection.getAllAsync<EntryRow>(
     `SELECT id, amount_hundredths, label, created_at FROM spend_entry
-     WHERE month_id = ? AND id > ? ORDER BY id`,
-    [monthId, afterEntryId],
+     WHERE month_id = ? ORDER BY id`,
+    [monthId],
   );
   return rows.map((row) => ({
     id: row.id,
@@ -47,32 +45,22 @@ export async function selectRecentLabels(connection: DatabaseConnection): Promis
   return rows.map((row) => row.label);
 }
 
-export async function insertEntryRecords(
+export function toEntryRecord({ amount, label, createdAt }: Omit<SpendEntry, "id">): EntryRecord {
+  return { amountHundredths: toHundredths(amount), label, createdAt };
+}
+
+/** Returns the id of the last entry. The ids are consecutive. */
+export function insertEntryRecords(
   connection: DatabaseConnection,
-  monthId: number,
-  records: readonly EntryRecord[],
-): Promise<void> {
-  await insertRows(
+  groups: readonly { monthId: number; entries: readonly EntryRecord[] }[],
+): Promise<number> {
+  return insertRows(
     connection,
     "spend_entry",
     ["month_id", "amount_hundredths", "label", "created_at"],
-    records.map((record) => [monthId, record.amountHundredths, record.label, record.createdAt]),
-  );
-}
-
-export async function insertEntries(
-  connection: DatabaseConnection,
-  monthId: number,
-  entries: readonly Omit<SpendEntry, "id">[],
-): Promise<void> {
-  await insertEntryRecords(
-    connection,
-    monthId,
-    entries.map(({ amount, label, createdAt }) => ({
-      amountHundredths: toHundredths(amount),
-      label,
-      createdAt,
-    })),
+    groups.flatMap(({ monthId, entries }) =>
+      entries.map((entry) => [monthId, entry.amountHundredths, entry.label, entry.createdAt]),
+    ),
   );
 }
 

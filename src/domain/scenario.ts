@@ -18,6 +18,7 @@ export interface Levers {
 }
 
 export interface Scenario extends FiInput {
+  readonly incomeGrowthPct: number;
   readonly ratePct: Decimal;
   /** First-year spending, which the FI number supports. */
   readonly monthlySpend: Decimal;

@@ -2,6 +2,8 @@ import { useCallback, useRef, useState } from "react";
 
 import { ValidationError } from "../domain/validation";
 
+/** A faster task neither flashes a spinner nor pays for the re-render. */
+const PENDING_DELAY_MS = 150;
 const SAVE_ERROR_MESSAGE = "Could not save, try again";
 
 /** A `ValidationError` has its own message for the user; any other error gets `failureMessage`. */
@@ -13,6 +15,7 @@ export function getErrorMessage(
 }
 
 export interface AsyncAction {
+  /** True once a task has run for `PENDING_DELAY_MS`. */
   readonly isPending: boolean;
   /** Message for the user about the last failure, or null. */
   readonly errorMessage: string | null;
@@ -24,7 +27,7 @@ export interface AsyncAction {
 export function useAsyncAction(failureMessage?: string): AsyncAction {
   const [isPending, setIsPending] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
-  // The second tap of a double tap can arrive before `isPending` has rendered.
+  // The second tap of a double tap arrives before `isPending` is set.
   const isPendingRef = useRef(false);
 
   const clearError = useCallback(() => setErrorMessage(null), []);
@@ -32,13 +35,14 @@ export function useAsyncAction(failureMessage?: string): AsyncAction {
     async (task: () => Promise<unknown>): Promise<void> => {
       if (isPendingRef.current) return;
       isPendingRef.current = true;
-      setIsPending(true);
+      const pendingTimeout = setTimeout(() => setIsPending(true), PENDING_DELAY_MS);
       setErrorMessage(null);
       try {
         await task();
       } catch (error) {
         setErrorMessage(getErrorMessage(error, failureMessage));
       }
+      clearTimeout(pendingTimeout);
       isPendingRef.current = false;
       setIsPending(false);
     },

@@ -2,10 +2,11 @@ import type { Store } from "./openStore";
 import { getDraft, getSettings } from "./selectors";
 import {
   deleteEntry,
-  insertEntries,
+  insertEntryRecords,
   reinsertEntry,
   selectEntries,
   selectRecentLabels,
+  toEntryRecord,
   updateEntry,
 } from "../database/entryRepository";
 import type { DraftMonth, EntryInput, SpendEntry } from "../domain/month";
@@ -24,12 +25,12 @@ export function addEntries(store: Store, inputs: readonly EntryInput[]): Promise
     for (const input of inputs) assertValid(validateEntry(input, getSettings(state).currency));
 
     const createdAt = store.services.clock.getNow().toISOString();
-    await insertEntries(
-      connection,
-      draft.id,
-      inputs.map((input) => ({ ...input, createdAt })),
-    );
-    const addedEntries = await selectEntries(connection, draft.id, draft.entries.at(-1)?.id);
+    const entries = inputs.map(({ amount, label }) => ({ amount, label, createdAt }));
+    const lastId = await insertEntryRecords(connection, [
+      { monthId: draft.id, entries: entries.map(toEntryRecord) },
+    ]);
+    const firstId = lastId - entries.length + 1;
+    const addedEntries = entries.map((entry, index) => ({ ...entry, id: firstId + index }));
     return {
       draft: {
         ...draft,

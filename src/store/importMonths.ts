@@ -3,8 +3,8 @@ import Decimal from "decimal.js";
 import { loadStoredState } from "./loadStoredState";
 import type { Store } from "./openStore";
 import { getSettings } from "./selectors";
-import { insertEntries } from "../database/entryRepository";
-import { deleteMonth, insertDraft, lockMonth } from "../database/monthRepository";
+import { insertMonthRecords, toMonthRecord } from "../database/monthRecords";
+import { deleteMonth } from "../database/monthRepository";
 import { updatePreferences } from "../database/preferencesRepository";
 import { MONTH_TABLES, recreateTables } from "../database/recreateTables";
 import { getIncomeLimit } from "../domain/limits";
@@ -41,20 +41,13 @@ export function importMonths(
     }
 
     const createdAt = store.services.clock.getNow().toISOString();
-    for (const month of plan.importedMonths) {
-      const monthId = await insertDraft(connection, month);
+    const records = plan.importedMonths.map((month) => {
       const amounts = splitSpending(month.spent, getIncomeLimit(settings.currency));
-      await insertEntries(
-        connection,
-        monthId,
-        amounts.map((amount) => ({ amount, label: ENTRY_LABEL, createdAt })),
-      );
-      if (month.action === "lock") await lockMonth(connection, monthId, createdAt);
-    }
-
-    if (draft && plan.keepsDraft) {
-      await insertEntries(connection, await insertDraft(connection, draft), draft.entries);
-    }
+      const entries = amounts.map((amount) => ({ amount, label: ENTRY_LABEL, createdAt }));
+      return toMonthRecord(month, entries, month.action === "lock" ? createdAt : null);
+    });
+    if (draft && plan.keepsDraft) records.push(toMonthRecord(draft, draft.entries, null));
+    await insertMonthRecords(connection, records);
     return loadStoredState(connection);
   });
 }

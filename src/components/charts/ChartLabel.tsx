@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 
 import type { ColorName } from "../../theme/palettes";
 import { useTheme } from "../../theme/ThemeProvider";
@@ -19,7 +19,7 @@ interface ChartLabelProps {
 }
 
 /** Its size is fixed, because the layout reserves room by character count. */
-export function ChartLabel({
+export const ChartLabel = memo(function ChartLabel({
   label,
   x,
   centerY,
@@ -50,4 +50,4 @@ export function ChartLabel({
       {label}
     </Text>
   );
-}
+});

@@ -8,6 +8,7 @@ import { SeriesShape } from "./SeriesShape";
 import { useAnimatedNumber } from "../../hooks/useAnimatedNumber";
 import { useTheme } from "../../theme/ThemeProvider";
 
+const ENTRY_OFFSET = 10;
 const PAINT_ORDER: readonly SeriesKind[] = ["band", "bar", "line", "dotted", "dashed", "area"];
 
 interface ChartPlotProps {
@@ -15,17 +16,20 @@ interface ChartPlotProps {
   layout: ChartLayout;
 }
 
-/** The series of a chart, revealed from left to right on mount. */
+/** The series of a chart, which rise and fade in on mount. */
 export function ChartPlot({ data, layout }: ChartPlotProps): ReactElement {
   const { tw } = useTheme();
-  const revealedWidth = useAnimatedNumber(layout.width, layout.plotLeft);
-  const revealStyle = useAnimatedStyle(() => ({ width: revealedWidth.get() }));
+  const progress = useAnimatedNumber(1, 0);
+  const revealStyle = useAnimatedStyle(() => ({
+    opacity: progress.get(),
+    transform: [{ translateY: (1 - progress.get()) * ENTRY_OFFSET }],
+  }));
   const groupedBars = data.isGrouped ? data.series.filter(({ kind }) => kind === "bar") : [];
   const orderedSeries = PAINT_ORDER.flatMap((kind) =>
     data.series.filter((series) => series.kind === kind),
   );
   return (
-    <Animated.View style={[tw`absolute left-0 top-0 overflow-hidden`, revealStyle]}>
+    <Animated.View style={[tw`absolute left-0 top-0`, revealStyle]}>
       <Svg width={layout.width} height={layout.plotBottom + X_AXIS_HEIGHT}>
         {orderedSeries.map((series) => (
           <SeriesShape

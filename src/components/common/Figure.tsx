@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 
 import { Text, type TextProps } from "./Text";
 import { useFittedFontSize } from "./useFittedFontSize";
@@ -13,7 +13,7 @@ interface FigureProps extends TextProps {
 }
 
 /** An amount, rate or date in tabular numerals. It stays on one line and shrinks to fit. */
-export function Figure({
+export const Figure = memo(function Figure({
   variant = "value",
   insetWidth = CARD_INSET_WIDTH,
   style,
@@ -35,4 +35,4 @@ export function Figure({
       {children}
     </Text>
   );
-}
+});

@@ -1,5 +1,5 @@
 import Ionicons from "@expo/vector-icons/Ionicons";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 
 import type { ColorName } from "../../theme/palettes";
 import { useTheme } from "../../theme/ThemeProvider";
@@ -13,7 +13,11 @@ interface IconProps {
 }
 
 /** Decorative: screen readers skip it, so the control around it carries the label. */
-export function Icon({ name, color = "text", size = 20 }: IconProps): ReactElement {
+export const Icon = memo(function Icon({
+  name,
+  color = "text",
+  size = 20,
+}: IconProps): ReactElement {
   const { palette } = useTheme();
   return <Ionicons aria-hidden name={name} size={size} color={palette[color]} />;
-}
+});

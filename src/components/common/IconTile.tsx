@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { View } from "react-native";
 
 import { Icon, type IconName } from "./Icon";
@@ -17,7 +17,11 @@ interface IconTileProps {
   size?: keyof typeof SIZES;
 }
 
-export function IconTile({ icon, color = "accent", size = "small" }: IconTileProps): ReactElement {
+export const IconTile = memo(function IconTile({
+  icon,
+  color = "accent",
+  size = "small",
+}: IconTileProps): ReactElement {
   const { tw } = useTheme();
   const { shape, iconSize } = SIZES[size];
   return (
@@ -25,4 +29,4 @@ export function IconTile({ icon, color = "accent", size = "small" }: IconTilePro
       <Icon name={icon} color={color} size={iconSize} />
     </View>
   );
-}
+});

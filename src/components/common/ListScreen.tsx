@@ -1,49 +1,21 @@
-import type { ReactElement, ReactNode } from "react";
-import { View } from "react-native";
+import type { ReactElement } from "react";
 
-import { ScreenFrame, type ScreenFrameProps, useContentStyle } from "./ScreenFrame";
-import { VirtualList, type VirtualListProps } from "./VirtualList";
-import { useTheme } from "../../theme/ThemeProvider";
+import { ScreenFrame, type ScreenFrameProps } from "./ScreenFrame";
+import { ScreenList, type ScreenListProps } from "./ScreenList";
 
-interface ListScreenProps<Item>
-  extends
-    ScreenFrameProps,
-    Pick<VirtualListProps<Item>, "items" | "getKey" | "renderRow" | "ref" | "onLayout"> {
-  /** Scrolls above the list. */
-  children?: ReactNode;
-  /** Scrolls below the list. */
-  trailingContent?: ReactNode;
-}
+type ListScreenProps<Item> = Omit<ScreenFrameProps, "variant"> &
+  Omit<ScreenListProps<Item>, "hasFooter">;
 
 /** A screen whose main content is one virtualised list. */
 export function ListScreen<Item>({
-  items,
-  getKey,
-  renderRow,
-  ref,
-  onLayout,
-  children,
-  trailingContent,
-  ...frameProps
+  header,
+  footer,
+  errorMessage,
+  ...listProps
 }: ListScreenProps<Item>): ReactElement {
-  const { tw } = useTheme();
-  const contentStyle = useContentStyle(frameProps.footer);
   return (
-    <ScreenFrame {...frameProps}>
-      <VirtualList
-        ref={ref}
-        onLayout={onLayout}
-        items={items}
-        getKey={getKey}
-        renderRow={renderRow}
-        contentContainerStyle={contentStyle}
-        ListHeaderComponent={children ? <View style={tw`gap-3 pb-3`}>{children}</View> : null}
-        ListFooterComponent={
-          trailingContent ? (
-            <View style={tw.style("gap-3", items.length > 0 && "pt-3")}>{trailingContent}</View>
-          ) : null
-        }
-      />
+    <ScreenFrame header={header} footer={footer} errorMessage={errorMessage}>
+      <ScreenList {...listProps} hasFooter={Boolean(footer)} />
     </ScreenFrame>
   );
 }

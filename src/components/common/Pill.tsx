@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { View } from "react-native";
 
 import { Icon, type IconName } from "./Icon";
@@ -15,7 +15,7 @@ interface PillProps {
   testID?: string;
 }
 
-export function Pill({
+export const Pill = memo(function Pill({
   label,
   color = "accent",
   icon,
@@ -42,4 +42,4 @@ export function Pill({
       </Text>
     </View>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { View } from "react-native";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
 
@@ -20,15 +20,18 @@ interface ProgressBarProps {
 }
 
 /** Decorative: the text beside it states the value. */
-export function ProgressBar({
+export const ProgressBar = memo(function ProgressBar({
   valuePct,
   markerPct,
   variant = "standard",
 }: ProgressBarProps): ReactElement {
   const { tw } = useTheme();
   const { track, fill } = VARIANTS[variant];
-  const widthPct = useAnimatedNumber(clamp(valuePct, 0, 100));
-  const fillStyle = useAnimatedStyle(() => ({ width: `${widthPct.get()}%` }));
+  const filledPct = useAnimatedNumber(clamp(valuePct, 0, 100));
+  // A transform animates without a layout pass on each frame, which a width would need.
+  const fillStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: `${filledPct.get() - 100}%` }],
+  }));
   return (
     <View aria-hidden style={tw`justify-center`}>
       <View style={tw`h-2 overflow-hidden rounded-full ${track}`}>
@@ -41,4 +44,4 @@ export function ProgressBar({
       )}
     </View>
   );
-}
+});

@@ -11,7 +11,7 @@ interface ScreenProps extends ScreenFrameProps {
 /** A screen whose children scroll, with the standard gap between them. */
 export function Screen({ children, ...frameProps }: ScreenProps): ReactElement {
   const { tw } = useTheme();
-  const contentStyle = useContentStyle(frameProps.footer);
+  const contentStyle = useContentStyle(Boolean(frameProps.footer));
   return (
     <ScreenFrame {...frameProps}>
       <ScrollView

@@ -21,10 +21,10 @@ export interface ScreenFrameProps {
 }
 
 /** Returns the padding of the scrolling content inside a `ScreenFrame`. */
-export function useContentStyle(footer: ReactNode): StyleProp<ViewStyle> {
+export function useContentStyle(hasFooter: boolean): StyleProp<ViewStyle> {
   const { tw } = useTheme();
   const insets = useSafeAreaInsets();
-  const paddingBottom = GUTTER + (footer ? 0 : insets.bottom);
+  const paddingBottom = GUTTER + (hasFooter ? 0 : insets.bottom);
   return [tw`w-full max-w-content grow self-center px-4 pt-3.5`, { paddingBottom }];
 }
 

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { View } from "react-native";
 
 import { Text } from "./Text";
@@ -10,7 +10,10 @@ interface SectionHeaderProps {
   link?: TextLinkProps;
 }
 
-export function SectionHeader({ title, link }: SectionHeaderProps): ReactElement {
+export const SectionHeader = memo(function SectionHeader({
+  title,
+  link,
+}: SectionHeaderProps): ReactElement {
   const { tw } = useTheme();
   // The negative margins offset the link's 44-point touch target against the screen's gap.
   return (
@@ -26,4 +29,4 @@ export function SectionHeader({ title, link }: SectionHeaderProps): ReactElement
       {link && <TextLink {...link} />}
     </View>
   );
-}
+});

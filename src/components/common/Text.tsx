@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
 
 import type { ColorName } from "../../theme/palettes";
@@ -10,7 +10,7 @@ export interface TextProps extends NativeTextProps {
   color?: ColorName;
 }
 
-export function Text({
+export const Text = memo(function Text({
   variant = "body",
   color = "text",
   style,
@@ -24,4 +24,4 @@ export function Text({
       {...textProps}
     />
   );
-}
+});

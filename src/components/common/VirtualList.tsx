@@ -1,4 +1,4 @@
-import type { ReactElement, Ref } from "react";
+import { memo, type ReactElement, type Ref } from "react";
 import { FlatList, type FlatListProps, View } from "react-native";
 
 import { useTheme } from "../../theme/ThemeProvider";
@@ -17,6 +17,31 @@ export interface VirtualListProps<Item> extends Pick<
   renderRow(item: Item): ReactElement;
 }
 
+interface CardSliceProps<Item> extends Pick<VirtualListProps<Item>, "renderRow"> {
+  item: Item;
+  isFirst: boolean;
+  isLast: boolean;
+}
+
+function CardSlice<Item>({ item, renderRow, isFirst, isLast }: CardSliceProps<Item>): ReactElement {
+  const { tw } = useTheme();
+  return (
+    <View
+      style={tw.style(
+        "border-l border-r border-border bg-surface px-4",
+        isFirst && "rounded-t-card border-t",
+        isLast && "rounded-b-card border-b",
+      )}
+    >
+      {!isFirst && <View style={tw`h-px bg-border`} />}
+      {renderRow(item)}
+    </View>
+  );
+}
+
+// `memo` drops the type parameter.
+const MemoizedCardSlice = memo(CardSlice) as typeof CardSlice;
+
 /** A virtualised `ListGroup`: each row draws its own slice of the shared card. */
 export function VirtualList<Item>({
   items,
@@ -24,7 +49,6 @@ export function VirtualList<Item>({
   renderRow,
   ...listProps
 }: VirtualListProps<Item>): ReactElement {
-  const { tw } = useTheme();
   return (
     <FlatList
       data={items}
@@ -33,16 +57,12 @@ export function VirtualList<Item>({
       initialNumToRender={12}
       windowSize={5}
       renderItem={({ item, index }) => (
-        <View
-          style={tw.style(
-            "border-l border-r border-border bg-surface px-4",
-            index === 0 && "rounded-t-card border-t",
-            index === items.length - 1 && "rounded-b-card border-b",
-          )}
-        >
-          {index > 0 && <View style={tw`h-px bg-border`} />}
-          {renderRow(item)}
-        </View>
+        <MemoizedCardSlice
+          item={item}
+          renderRow={renderRow}
+          isFirst={index === 0}
+          isLast={index === items.length - 1}
+        />
       )}
       {...listProps}
     />

@@ -29,6 +29,7 @@ export * from "./RateFigure";
 export * from "./RateRing";
 export * from "./Screen";
 export { ScreenFrame } from "./ScreenFrame";
+export * from "./ScreenList";
 export * from "./SectionHeader";
 export * from "./SegmentedControl";
 export * from "./Sheet";

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useDeferredValue } from "react";
 
 import { BackupPrompt } from "./components/BackupPrompt";
 import { RateCardRow } from "./components/RateCardRow";
@@ -15,26 +15,16 @@ import { NavigationTiles } from "./components/NavigationTiles";
 import { NetWorthPrompt } from "../shared/NetWorthPrompt";
 import { OverduePrompt } from "./components/OverduePrompt";
 import { RecentMonths } from "./components/RecentMonths";
-import type { RouteProps } from "../../navigation/routes";
+import { useStackNavigation } from "../../navigation/routes";
 
-export function CockpitScreen({ navigation }: RouteProps<"Cockpit">): ReactElement {
-  useReminderNavigation();
+/** Renders after the first paint, because it starts near the bottom edge of the screen. */
+function CockpitDetails(): ReactElement | null {
+  const navigation = useStackNavigation();
   const lastMonth = useStoreState((state) => state.lockedMonths.at(-1));
+  const hasPainted = useDeferredValue(true, false);
+  if (!hasPainted) return null;
   return (
-    <Screen>
-      <CockpitHeader />
-      {lastMonth ? (
-        <LockedMonthHero
-          label={`Savings rate · ${formatShortMonth(lastMonth)}`}
-          month={lastMonth}
-          rateTestID="savings-rate"
-        />
-      ) : (
-        <FirstMonthHero />
-      )}
-      <FlexFundCard />
-      <FiCard />
-      <NavigationTiles />
+    <>
       <OverduePrompt />
       <NetWorthPrompt />
       <BackupPrompt />
@@ -54,6 +44,29 @@ export function CockpitScreen({ navigation }: RouteProps<"Cockpit">): ReactEleme
           />
         </ListGroup>
       )}
+    </>
+  );
+}
+
+export function CockpitScreen(): ReactElement {
+  useReminderNavigation();
+  const lastMonth = useStoreState((state) => state.lockedMonths.at(-1));
+  return (
+    <Screen>
+      <CockpitHeader />
+      {lastMonth ? (
+        <LockedMonthHero
+          label={`Savings rate · ${formatShortMonth(lastMonth)}`}
+          month={lastMonth}
+          rateTestID="savings-rate"
+        />
+      ) : (
+        <FirstMonthHero />
+      )}
+      <FlexFundCard />
+      <FiCard />
+      <NavigationTiles />
+      <CockpitDetails />
     </Screen>
   );
 }

@@ -14,7 +14,7 @@ import { formatMonth } from "../../utils/formatDate";
 
 export function MonthlyCloseScreen({ navigation }: RouteProps<"MonthlyClose">): ReactElement {
   const store = useStore();
-  const draft = useStoreState((state) => state.draft);
+  const draftId = useStoreState((state) => state.draft?.id);
   const openMonth = useStoreState(useShallow(getOpenMonth));
   const isCaughtUp = useStoreState((state) => isMonthAfter(openMonth, state.currentMonth));
   const draftCreation = useAsyncValue(
@@ -59,6 +59,6 @@ export function MonthlyCloseScreen({ navigation }: RouteProps<"MonthlyClose">): 
     }
   }
 
-  if (draft) return <DraftEditor key={draft.id} draft={draft} />;
+  if (draftId !== undefined) return <DraftEditor key={draftId} />;
   return <Screen header={<Header title="Monthly Close" />}>{renderStatus()}</Screen>;
 }

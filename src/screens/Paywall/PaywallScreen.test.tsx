@@ -43,6 +43,7 @@ it("disables both buttons during a slow call", async () => {
   await advanceTimers(5000);
 
   await pressButtons(/^Buy Pro/);
+  await advanceTimers(200);
 
   expect(screen.getByRole("button", { name: /^Buy Pro/, busy: true })).toBeDisabled();
   expect(screen.getByRole("button", { name: "Restore purchase" })).toBeDisabled();

@@ -1,4 +1,3 @@
-import type Decimal from "decimal.js";
 import { type ReactElement, useRef, useState } from "react";
 import type { TextInput } from "react-native";
 
@@ -11,16 +10,13 @@ import { EMPTY_ENTRY_TEXT, type EntryText, useEntryForm } from "../hooks/useEntr
 
 interface AddEntrySheetProps {
   initialText: EntryText;
-  income: Decimal | null;
-  spent: Decimal;
   /** Receives the text that was typed but not added, to show when the sheet next opens. */
   onClose(unsavedText: EntryText): void;
 }
 
 export function AddEntrySheet({
   initialText,
-  income,
-  spent,
+
   onClose,
 }: AddEntrySheetProps): ReactElement {
   const store = useStore();
@@ -52,7 +48,7 @@ export function AddEntrySheet({
       onShow={() => inputRef.current?.focus()}
       onClose={() => onClose({ amount: form.amountField.text, label: form.labelText })}
     >
-      <EntryFields form={form} income={income} otherSpent={spent} inputRef={inputRef} />
+      <EntryFields form={form} inputRef={inputRef} />
     </Sheet>
   );
 }

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from "react";
+import type { ReactElement } from "react";
 
 import { ListRow } from "../../../components/common";
 import type { SpendEntry } from "../../../domain/month";
@@ -10,10 +10,7 @@ interface DraftEntryRowProps {
   onPress(entry: SpendEntry): void;
 }
 
-export const DraftEntryRow = memo(function DraftEntryRow({
-  entry,
-  onPress,
-}: DraftEntryRowProps): ReactElement {
+export function DraftEntryRow({ entry, onPress }: DraftEntryRowProps): ReactElement {
   const { formatAmount } = useAmountFormatter();
   return (
     <ListRow
@@ -22,4 +19,4 @@ export const DraftEntryRow = memo(function DraftEntryRow({
       onPress={() => onPress(entry)}
     />
   );
-});
+}

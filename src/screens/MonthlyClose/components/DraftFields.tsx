@@ -1,6 +1,7 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { type LayoutChangeEvent, View } from "react-native";
 
+import { useDraftFormContext } from "./DraftFormProvider";
 import { AmountField, Chip, FieldMessage, NumberField } from "../../../components/common";
 import type { LockedMonth } from "../../../domain/month";
 import { useAmountFormatter, useNumberFormatter } from "../../../formatting/FormatterProvider";
@@ -8,27 +9,25 @@ import { CARD_INSET_WIDTH } from "../../../theme/layout";
 import { useTheme } from "../../../theme/ThemeProvider";
 import { formatAmountInput } from "../../../utils/formatAmountInput";
 import { formatMonthName } from "../../../utils/formatDate";
-import type { DraftForm } from "../hooks/useDraftForm";
 
 const TARGET_BASE_WIDTH = 68;
 const TARGET_CHARACTER_WIDTH = 19;
 const FIELD_GAP = 12;
 
 interface DraftFieldsProps {
-  form: DraftForm;
   lastMonth: LockedMonth | undefined;
   hasEntries: boolean;
   onFocusChange(isFocused: boolean): void;
   onLayout(event: LayoutChangeEvent): void;
 }
 
-export function DraftFields({
-  form,
+export const DraftFields = memo(function DraftFields({
   lastMonth,
   hasEntries,
   onFocusChange,
   onLayout,
 }: DraftFieldsProps): ReactElement {
+  const form = useDraftFormContext();
   const { tw } = useTheme();
   const { formatAmount } = useAmountFormatter();
   const { decimalSeparator } = useNumberFormatter();
@@ -87,4 +86,4 @@ export function DraftFields({
       )}
     </View>
   );
-}
+});

@@ -1,4 +1,3 @@
-import type Decimal from "decimal.js";
 import { type ReactElement, useRef } from "react";
 import type { TextInput } from "react-native";
 
@@ -14,16 +13,13 @@ import { useEntryForm } from "../hooks/useEntryForm";
 
 interface EditEntrySheetProps {
   entry: SpendEntry;
-  income: Decimal | null;
-  spent: Decimal;
   onDeleted(entry: SpendEntry): void;
   onClose(): void;
 }
 
 export function EditEntrySheet({
   entry,
-  income,
-  spent,
+
   onDeleted,
   onClose,
 }: EditEntrySheetProps): ReactElement {
@@ -64,12 +60,7 @@ export function EditEntrySheet({
       onShow={() => inputRef.current?.focus()}
       onClose={onClose}
     >
-      <EntryFields
-        form={form}
-        income={income}
-        otherSpent={spent.minus(entry.amount)}
-        inputRef={inputRef}
-      />
+      <EntryFields form={form} savedAmount={entry.amount} inputRef={inputRef} />
     </Sheet>
   );
 }

@@ -1,41 +1,33 @@
 import type Decimal from "decimal.js";
-import { type ReactElement, useCallback } from "react";
-import { ScrollView } from "react-native";
+import { type ReactElement } from "react";
 
-import { AmountField, Chip, type NumberFieldProps, TextField } from "../../../components/common";
+import { LabelSuggestions } from "./LabelSuggestions";
+import { AmountField, type NumberFieldProps, TextField } from "../../../components/common";
+import { ZERO } from "../../../domain/money";
 import { calculateRatePct } from "../../../domain/monthFigures";
 import { useNumberFormatter } from "../../../formatting/FormatterProvider";
-import { useAsyncValue } from "../../../hooks/useAsyncValue";
-import { loadRecentLabels } from "../../../store/entryActions";
-import { useStore } from "../../../store/StoreContext";
-import { useTheme } from "../../../theme/ThemeProvider";
+import { getDraft } from "../../../store/selectors";
+import { useStoreState } from "../../../store/StoreContext";
 import type { EntryForm } from "../hooks/useEntryForm";
-
-const MAX_CHIP_COUNT = 8;
 
 interface EntryFieldsProps extends Pick<NumberFieldProps, "inputRef"> {
   form: EntryForm;
-  income: Decimal | null;
-  /** The month's spending without this entry. */
-  otherSpent: Decimal;
+  /** What this entry already adds to the month's spending. */
+  savedAmount?: Decimal;
 }
 
 export function EntryFields({
   form,
-  income,
-  otherSpent,
+  savedAmount = ZERO,
   inputRef,
 }: EntryFieldsProps): ReactElement {
-  const { tw } = useTheme();
   const { formatPercent } = useNumberFormatter();
-  const store = useStore();
-  const recentLabels = useAsyncValue(useCallback(() => loadRecentLabels(store), [store]));
+  const { income, spent } = useStoreState(getDraft);
   const { amount, text, errorMessage, setText } = form.amountField;
-  const ratePct = income && amount && calculateRatePct({ income, spent: otherSpent.plus(amount) });
-  const query = form.labelText.trim().toLowerCase();
-  const suggestions = (recentLabels.status === "loaded" ? recentLabels.value : [])
-    .filter((label) => label.toLowerCase().includes(query))
-    .slice(0, MAX_CHIP_COUNT);
+  const ratePct =
+    amount &&
+    !income.isZero() &&
+    calculateRatePct({ income, spent: spent.minus(savedAmount).plus(amount) });
 
   return (
     <>
@@ -54,24 +46,7 @@ export function EntryFields({
         errorMessage={form.labelErrorMessage}
         onChangeText={form.setLabelText}
       />
-      {suggestions.length > 0 && (
-        <ScrollView
-          horizontal
-          keyboardShouldPersistTaps="handled"
-          showsHorizontalScrollIndicator={false}
-          style={tw`-mx-4 -my-1`}
-          contentContainerStyle={tw`gap-2 px-4`}
-        >
-          {suggestions.map((label) => (
-            <Chip
-              key={label}
-              label={label}
-              variant={label === form.labelText ? "tinted" : "neutral"}
-              onPress={() => form.setLabelText(label)}
-            />
-          ))}
-        </ScrollView>
-      )}
+      <LabelSuggestions text={form.labelText} onSelect={form.setLabelText} />
     </>
   );
 }

@@ -1,7 +1,7 @@
-import type Decimal from "decimal.js";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { View } from "react-native";
 
+import { useDraftFormContext } from "./DraftFormProvider";
 import { HeroCard, ProgressBar, RateFigure, StatStrip, Text } from "../../../components/common";
 import {
   calculateFlexDelta,
@@ -10,22 +10,21 @@ import {
   isNegativeRate,
 } from "../../../domain/monthFigures";
 import { useAmountFormatter } from "../../../formatting/FormatterProvider";
+import { getDraft } from "../../../store/selectors";
+import { useStoreState } from "../../../store/StoreContext";
 import { getHeroSignColor } from "../../../theme/signColors";
 import { useTheme } from "../../../theme/ThemeProvider";
 import { TargetGapPill } from "../../shared/TargetGapPill";
 
 const RATE_FONT_SIZE = 46;
 
-interface LiveRateHeroProps {
-  /** Above 0, or null while its field is invalid. */
-  income: Decimal | null;
-  targetPct: Decimal | null;
-  spent: Decimal;
-}
-
-export function LiveRateHero({ income, targetPct, spent }: LiveRateHeroProps): ReactElement {
+export const LiveRateHero = memo(function LiveRateHero(): ReactElement {
+  const form = useDraftFormContext();
+  const spent = useStoreState((state) => getDraft(state).spent);
   const { tw } = useTheme();
   const { formatAmount, formatSignedAmount } = useAmountFormatter();
+  const income = form.income.amount;
+  const targetPct = form.target.amount;
   const ratePct = income && calculateRatePct({ income, spent });
   const totals = income && targetPct && { income, targetPct, spent };
   const flexDelta = totals && calculateFlexDelta(totals);
@@ -62,4 +61,4 @@ export function LiveRateHero({ income, targetPct, spent }: LiveRateHeroProps): R
       />
     </HeroCard>
   );
-}
+});

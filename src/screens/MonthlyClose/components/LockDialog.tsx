@@ -2,26 +2,22 @@ import type { ReactElement } from "react";
 
 import { Banner, Dialog, ListGroup, ListRow } from "../../../components/common";
 import { findLockWarnings } from "../../../domain/lockWarnings";
-import type { DraftMonth } from "../../../domain/month";
 import { calculateFlexDelta, calculateRatePct } from "../../../domain/monthFigures";
 import {
   useNumberFormatter,
   useUnmaskedAmountFormatter,
 } from "../../../formatting/FormatterProvider";
 import { lockDraft } from "../../../store/draftActions";
+import { getDraft } from "../../../store/selectors";
 import { useStore, useStoreState } from "../../../store/StoreContext";
 import { getRateColor, getSignColor } from "../../../theme/signColors";
 import { formatMonth } from "../../../utils/formatDate";
 import { FIRST_LOCK_NOTE, LOCK_WARNING_LABELS } from "../../../utils/labels";
 import { useFinishingAction } from "../../shared/useFinishingAction";
 
-interface LockDialogProps {
-  draft: DraftMonth;
-  onCancel(): void;
-}
-
-export function LockDialog({ draft, onCancel }: LockDialogProps): ReactElement {
+export function LockDialog({ onCancel }: { onCancel(): void }): ReactElement {
   const store = useStore();
+  const draft = useStoreState(getDraft);
   const lockedMonths = useStoreState((state) => state.lockedMonths);
   const currentMonth = useStoreState((state) => state.currentMonth);
   const { formatAmount, formatSignedAmount } = useUnmaskedAmountFormatter();

@@ -2,13 +2,12 @@ import { useRef, useState } from "react";
 import { useForm } from "react-hook-form";
 
 import { ZERO } from "../../../domain/money";
-import type { DraftMonth, MonthTotals } from "../../../domain/month";
 import { validateIncome, ZERO_INCOME_MESSAGE } from "../../../domain/validation";
 import { useNumberFormatter } from "../../../formatting/FormatterProvider";
 import { type AmountController, useAmountController } from "../../../hooks/useAmountController";
 import { getErrorMessage } from "../../../hooks/useAsyncAction";
 import { type DraftFields, saveDraftFields } from "../../../store/draftActions";
-import { getSettings } from "../../../store/selectors";
+import { getDraft, getSettings } from "../../../store/selectors";
 import { useStore, useStoreState } from "../../../store/StoreContext";
 import { formatAmountInput } from "../../../utils/formatAmountInput";
 import { parseAmount } from "../../../utils/parseAmount";
@@ -17,8 +16,6 @@ import { useTargetForm } from "../../shared/useTargetForm";
 export interface DraftForm {
   readonly income: AmountController;
   readonly target: AmountController;
-  /** The typed values, or null while either is invalid. Its income is above 0. */
-  readonly totals: MonthTotals | null;
   readonly saveErrorMessage: string | null;
   /** Whether a field shows invalid text, or text whose write failed. */
   readonly hasUnsavedText: boolean;
@@ -31,15 +28,18 @@ export interface DraftForm {
 }
 
 /** The draft's income and target. Every keystroke is saved, so nothing depends on blur or unmount. */
-export function useDraftForm(draft: DraftMonth): DraftForm {
+export function useDraftForm(): DraftForm {
   const store = useStore();
+  const [initialDraft] = useState(() => getDraft(store.getState()));
   const { currency } = useStoreState(getSettings);
   const { decimalSeparator } = useNumberFormatter();
   const [saveErrorMessage, setSaveErrorMessage] = useState<string | null>(null);
   const { control } = useForm({
     mode: "onChange",
     defaultValues: {
-      income: draft.income.isZero() ? "" : formatAmountInput(draft.income, decimalSeparator),
+      income: initialDraft.income.isZero()
+        ? ""
+        : formatAmountInput(initialDraft.income, decimalSeparator),
     },
   });
   const income = useAmountController({
@@ -48,9 +48,9 @@ export function useDraftForm(draft: DraftMonth): DraftForm {
     emptyMessage: ZERO_INCOME_MESSAGE,
     validateAmount: (amount) => validateIncome(amount, currency),
   });
-  const target = useTargetForm(draft.targetPct);
+  const target = useTargetForm(initialDraft.targetPct);
   // Stored for invalid text. Otherwise "20000000" would leave its valid prefix 2000000 in the draft.
-  const fallbackRef = useRef<DraftFields>(draft);
+  const fallbackRef = useRef<DraftFields>(initialDraft);
 
   function isZeroText(text: string): boolean {
     return parseAmount(text.trim() || "0", decimalSeparator)?.isZero() ?? false;
@@ -79,8 +79,6 @@ export function useDraftForm(draft: DraftMonth): DraftForm {
   return {
     income,
     target,
-    totals: income.amount &&
-      target.amount && { income: income.amount, targetPct: target.amount, spent: draft.spent },
     saveErrorMessage,
     hasUnsavedText:
       saveErrorMessage !== null || !target.amount || (!income.amount && !isZeroText(income.text)),

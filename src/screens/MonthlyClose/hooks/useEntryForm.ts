@@ -41,8 +41,9 @@ export function useEntryForm(initialText: EntryText): EntryForm {
 
   async function submitForm(onValid: (input: EntryInput) => unknown): Promise<void> {
     const { amount } = amountField;
-    if ((await trigger()) && amount)
-      await onValid({ amount, label: normalizeLabel(label.field.value) });
+    const labelText = label.field.value;
+    const isValid = amount !== null && validateLabel(labelText.trim()) === null;
+    await (isValid ? onValid({ amount, label: normalizeLabel(labelText) }) : trigger());
   }
 
   return {

@@ -1,4 +1,4 @@
-import { type RefObject, useRef } from "react";
+import { type RefObject, useMemo, useRef } from "react";
 import type { FlatList, LayoutChangeEvent } from "react-native";
 
 /** The list's top padding, which a layout event in its header omits, plus a margin below. */
@@ -16,17 +16,19 @@ export function useFieldAutoScroll(): FieldAutoScroll {
   const listRef = useRef<FlatList>(null);
   const metricsRef = useRef({ isFocused: false, listHeight: Infinity, fieldsBottom: 0 });
 
-  function updateMetrics(changes: Partial<typeof metricsRef.current>): void {
-    const { isFocused, listHeight, fieldsBottom } = Object.assign(metricsRef.current, changes);
-    const offset = fieldsBottom + BOTTOM_OFFSET - listHeight;
-    if (isFocused && offset > 0) listRef.current?.scrollToOffset({ offset });
-  }
+  return useMemo(() => {
+    function updateMetrics(changes: Partial<typeof metricsRef.current>): void {
+      const { isFocused, listHeight, fieldsBottom } = Object.assign(metricsRef.current, changes);
+      const offset = fieldsBottom + BOTTOM_OFFSET - listHeight;
+      if (isFocused && offset > 0) listRef.current?.scrollToOffset({ offset });
+    }
 
-  return {
-    listRef,
-    measureList: ({ nativeEvent: { layout } }) => updateMetrics({ listHeight: layout.height }),
-    measureFields: ({ nativeEvent: { layout } }) =>
-      updateMetrics({ fieldsBottom: layout.y + layout.height }),
-    setIsFocused: (isFocused) => updateMetrics({ isFocused }),
-  };
+    return {
+      listRef,
+      measureList: ({ nativeEvent: { layout } }) => updateMetrics({ listHeight: layout.height }),
+      measureFields: ({ nativeEvent: { layout } }) =>
+        updateMetrics({ fieldsBottom: layout.y + layout.height }),
+      setIsFocused: (isFocused) => updateMetrics({ isFocused }),
+    };
+  }, []);
 }

@@ -1,5 +1,5 @@
-import { Fragment, type ReactElement } from "react";
-import Svg, { Path, Rect } from "react-native-svg";
+import type { ReactElement } from "react";
+import Svg, { Path, Rect, type RectProps } from "react-native-svg";
 
 import { calculateHeatIntensity } from "../../../domain/insights/heatmap";
 import type { LockedMonth } from "../../../domain/month";
@@ -20,44 +20,58 @@ interface HeatmapCellsProps {
   columnWidth: number;
 }
 
+function buildSignPath(month: LockedMonth, columnWidth: number): string {
+  const centerX = (month.month - 0.5) * columnWidth;
+  const minus = `M${centerX - SIGN_LENGTH / 2},${ROW_HEIGHT / 2}h${SIGN_LENGTH}`;
+  return isBehindTarget(month)
+    ? minus
+    : `${minus}M${centerX},${(ROW_HEIGHT - SIGN_LENGTH) / 2}v${SIGN_LENGTH}`;
+}
+
 /** One year's cells. Each locked cell carries a plus or a minus, so colour is not the only cue. */
 export function HeatmapCells({ months, draftMonth, columnWidth }: HeatmapCellsProps): ReactElement {
   const { palette } = useTheme();
+  const cells = months.map((month) => ({ month, intensity: calculateHeatIntensity(month) }));
 
-  function renderCell(calendarMonth: number): ReactElement {
-    const centerX = (calendarMonth - 0.5) * columnWidth;
-    const width = columnWidth - CELL_GAP;
-    const frame = { x: centerX - width / 2, y: 1, width, height: ROW_HEIGHT - 2, rx: 6 };
-    const lockedMonth = months.find(({ month }) => month === calendarMonth);
-    if (calendarMonth === draftMonth?.month)
-      return <Rect {...frame} fill={palette.muted} fillOpacity={0.4} />;
-    if (!lockedMonth) return <Rect {...frame} fill="none" stroke={palette.border} />;
+  function getCellPaint(calendarMonth: number): RectProps {
+    if (calendarMonth === draftMonth?.month) return { fill: palette.muted, fillOpacity: 0.4 };
+    const cell = cells.find(({ month }) => month.month === calendarMonth);
+    if (!cell) return { fill: "none", stroke: palette.border };
+    return {
+      fill: isBehindTarget(cell.month) ? BEHIND_COLOR : AHEAD_COLOR,
+      fillOpacity: getHeatOpacity(cell.intensity),
+    };
+  }
 
-    const intensity = calculateHeatIntensity(lockedMonth);
-    const isBehind = isBehindTarget(lockedMonth);
-    const horizontalStroke = `M${centerX - SIGN_LENGTH / 2},${ROW_HEIGHT / 2}h${SIGN_LENGTH}`;
-    const verticalStroke = `M${centerX},${(ROW_HEIGHT - SIGN_LENGTH) / 2}v${SIGN_LENGTH}`;
+  function renderSigns(isBright: boolean): ReactElement | null {
+    const signPaths = cells
+      .filter(({ intensity }) => isBright === intensity > BRIGHT_INTENSITY)
+      .map(({ month }) => buildSignPath(month, columnWidth));
+    if (signPaths.length === 0) return null;
     return (
-      <>
-        <Rect
-          {...frame}
-          fill={isBehind ? BEHIND_COLOR : AHEAD_COLOR}
-          fillOpacity={getHeatOpacity(intensity)}
-        />
-        <Path
-          d={isBehind ? horizontalStroke : horizontalStroke + verticalStroke}
-          stroke={intensity > BRIGHT_INTENSITY ? palette.onHeroAccent : palette.text}
-          strokeWidth={1.6}
-        />
-      </>
+      <Path
+        d={signPaths.join("")}
+        stroke={isBright ? palette.onHeroAccent : palette.text}
+        strokeWidth={1.6}
+      />
     );
   }
 
   return (
     <Svg aria-hidden width={columnWidth * MONTHS_PER_YEAR} height={ROW_HEIGHT}>
       {CALENDAR_MONTHS.map((month) => (
-        <Fragment key={month}>{renderCell(month)}</Fragment>
+        <Rect
+          key={month}
+          x={(month - 1) * columnWidth + CELL_GAP / 2}
+          y={1}
+          width={columnWidth - CELL_GAP}
+          height={ROW_HEIGHT - 2}
+          rx={6}
+          {...getCellPaint(month)}
+        />
       ))}
+      {renderSigns(false)}
+      {renderSigns(true)}
     </Svg>
   );
 }

@@ -33,8 +33,13 @@ export function ScenarioExplorer({ basis }: { basis: ForecastBasis }): ReactElem
   );
 
   const baseline = useMemo(() => calculateScenario(basis, getBaselineLevers(basis)), [basis]);
-  const levers = { ...getBaselineLevers(basis), ...changedLevers };
-  const scenario = changedLevers ? calculateScenario(basis, levers) : baseline;
+  const scenario = useMemo(
+    () =>
+      changedLevers
+        ? calculateScenario(basis, { ...getBaselineLevers(basis), ...changedLevers })
+        : baseline,
+    [basis, baseline, changedLevers],
+  );
 
   return (
     <Screen header={<TrajectoryHeader onReset={resetLevers} />}>
@@ -42,8 +47,8 @@ export function ScenarioExplorer({ basis }: { basis: ForecastBasis }): ReactElem
       <SectionHeader title="What if" />
       <ListGroup>
         <SavingsRateLever scenario={scenario} onChange={changeLevers} />
-        <IncomeGrowthLever incomeGrowthPct={levers.incomeGrowthPct} onChange={changeLevers} />
-        <AllocationLever allocation={levers.allocation} onChange={changeLevers} />
+        <IncomeGrowthLever incomeGrowthPct={scenario.incomeGrowthPct} onChange={changeLevers} />
+        <AllocationLever allocation={scenario.allocation} onChange={changeLevers} />
       </ListGroup>
       <ScenarioNote scenario={scenario} />
       <HistoricalRangeCard scenario={scenario} startMonth={basis.startMonth} />

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from "react";
+import type { ReactElement } from "react";
 
 import { Pill } from "../../../components/common";
 import type { ColorName } from "../../../theme/palettes";
@@ -14,10 +14,6 @@ function describeYearDelta(yearDelta: number | null): { label: string; color: Co
     : { label: `+${years}`, color: "negative" };
 }
 
-export const YearDeltaPill = memo(function YearDeltaPill({
-  yearDelta,
-}: {
-  yearDelta: number | null;
-}): ReactElement {
+export function YearDeltaPill({ yearDelta }: { yearDelta: number | null }): ReactElement {
   return <Pill testID="year-delta" size="large" {...describeYearDelta(yearDelta)} />;
-});
+}
