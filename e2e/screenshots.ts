@@ -1,6 +1,6 @@
 import { openScreenState, SCREEN_STATES } from "./states/screenStates";
 import { emulateFontScale } from "./support/emulateFontScale";
-import { test } from "./support/fixtures";
+import { expect, test } from "./support/fixtures";
 
 const SETTLE_MS = 300;
 const REGULAR_VIEWPORT = { width: 390, height: 844 };
@@ -28,6 +28,13 @@ function measureScrollOverflow() {
   return Math.max(0, ...scrollViews.map((view) => view.scrollHeight - view.clientHeight));
 }
 
+function findTruncatedTexts() {
+  return [...document.querySelectorAll("[dir=auto]")]
+    .filter((element) => element.scrollWidth > element.clientWidth + 1 && element.clientWidth > 0)
+    .filter((element) => getComputedStyle(element).overflowX !== "visible")
+    .map((element) => element.textContent || element.value);
+}
+
 async function resizeViewport(page, viewport) {
   await page.setViewportSize(viewport);
   await page.waitForTimeout(SETTLE_MS);
@@ -36,6 +43,9 @@ async function resizeViewport(page, viewport) {
 /** Captures the viewport and, when the screen scrolls, its whole length under `full/`. */
 async function captureScreen(page, outputDirectory, stateName) {
   await page.screenshot({ path: `${outputDirectory}/${stateName}.png` });
+  expect
+    .soft(await page.evaluate(findTruncatedTexts), `truncated in ${outputDirectory}`)
+    .toEqual([]);
   const overflow = await page.evaluate(measureScrollOverflow);
   if (overflow === 0) return;
   const { width, height } = page.viewportSize();

@@ -1,3 +1,5 @@
+import fc from "fast-check";
+
 import { importMonths } from "./importMonths";
 import {
   AHEAD_MONTH,
@@ -8,6 +10,7 @@ import {
 } from "../../test/support/builders";
 import { expectAtomic } from "../../test/support/expectAtomic";
 import { openTestStore } from "../../test/support/testServices";
+import { parseMonthlyCsv } from "../csv/parseMonthlyCsv";
 
 const DRAFT_MONTH = { income: 1, spent: 77, isDraft: true };
 
@@ -110,3 +113,30 @@ it.each([false, true])(
     );
   },
 );
+
+it("either imports random CSV text or leaves the data unchanged", async () => {
+  const cell = fc.oneof(
+    { weight: 6, arbitrary: fc.nat(12_000_000) },
+    fc.string({ maxLength: 4 }),
+    fc.double(),
+  );
+  const rows = fc.array(fc.tuple(cell, cell), { minLength: 1, maxLength: 3 });
+
+  await fc.assert(
+    fc.asyncProperty(rows, fc.boolean(), async (cells, replacesMonths) => {
+      const lines = cells.map((row, index) => [`2026-${12 - index}`, ...row].join());
+      const result = parseMonthlyCsv(["Month,Income,Spending", ...lines].join("\n"));
+      fc.pre(result.status === "parsed");
+      const { store, database } = await openTestStore({ data: buildData([AHEAD_MONTH]) });
+      const expectedTables = await database.dumpTables();
+
+      const [{ status }] = await Promise.allSettled([
+        importMonths(store, result.months, { replacesMonths }),
+      ]);
+
+      if (status === "rejected") expect(await database.dumpTables()).toEqual(expectedTables);
+      else expect(store.getState().lockedMonths.at(-1).spent).toEqual(result.months.at(-1).spent);
+    }),
+    { numRuns: 40 },
+  );
+});

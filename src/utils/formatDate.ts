@@ -25,10 +25,10 @@ export function formatShortMonth({ year, month }: YearMonth): string {
   return `${formatShortMonthName(month)} ${year}`;
 }
 
-/** Returns "2 December" for an ISO `timestamp`, with the year when it differs from `today`'s. */
+/** Returns "2 December" for an ISO `timestamp`, or "2 Dec 2026" when `today` is in another year. */
 export function formatDay(timestamp: string, today: Date): string {
   const date = new Date(timestamp);
-  return format(date, date.getFullYear() === today.getFullYear() ? "d MMMM" : "d MMMM yyyy");
+  return format(date, date.getFullYear() === today.getFullYear() ? "d MMMM" : "d MMM yyyy");
 }
 
 /** Returns "Saturday, 9 January". */

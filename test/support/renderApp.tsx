@@ -60,8 +60,14 @@ export async function typeText(label, text) {
 }
 
 export async function setSwitch(label, isOn) {
-  fireEvent(screen.getByRole("switch", { name: label }), "valueChange", isOn);
+  fireEvent(screen.getByLabelText(label), "valueChange", isOn);
   await flushTasks();
+}
+
+/** Testing Library's role queries and `toBeChecked` know only the iOS switch. */
+export function isSwitchOn(label) {
+  const { value, on } = screen.getByLabelText(label).props;
+  return value ?? on;
 }
 
 export function setPickedFile({ services }, text, name = "file.csv") {

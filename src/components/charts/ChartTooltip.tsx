@@ -36,9 +36,17 @@ export function ChartTooltip({ data, layout, index }: ChartTooltipProps): ReactE
           {data.formatPointTitle(index)}
         </Text>
         {seriesWithValue.map(({ label, color, formatValue }) => (
-          <Text key={label} variant="caption" color={color} maxFontSizeMultiplier={MAX_FONT_SCALE}>
-            {label}: {formatValue(index)}
-          </Text>
+          <View key={label} style={tw`flex-row items-center gap-1.5`}>
+            <View style={tw`h-1.5 w-1.5 rounded-full bg-${color}`} />
+            <Text
+              style={tw`shrink`}
+              variant="caption"
+              color="secondary"
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+            >
+              {label}: {formatValue(index)}
+            </Text>
+          </View>
         ))}
       </View>
     </>

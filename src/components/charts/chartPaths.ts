@@ -20,18 +20,19 @@ export function buildLinePath(values: Values, { positions, xScale, yScale }: Plo
   return buildPath(values) ?? "";
 }
 
-/** Fills between `values` and `lowerValues` or, without those, the bottom of the plot. */
+/** Fills between `values` and `lowerValues` or, without those, zero or the bottom of the plot. */
 export function buildAreaPath(
   values: Values,
   { positions, xScale, yScale }: PlotScales,
   lowerValues?: readonly number[],
 ): string {
-  const [plotBottom] = yScale.range();
+  const [minimum, maximum] = yScale.domain();
+  const baseValue = minimum < 0 && maximum >= 0 ? 0 : minimum;
   const buildPath = area<number | null>()
     .digits(COORDINATE_DECIMAL_COUNT)
     .defined((value) => value !== null)
     .x((_, index) => xScale(positions[index]))
-    .y0((_, index) => (lowerValues ? yScale(lowerValues[index]) : plotBottom))
+    .y0((_, index) => yScale(lowerValues?.[index] ?? baseValue))
     .y1((value) => yScale(value ?? 0));
   return buildPath(values) ?? "";
 }
@@ -47,7 +48,7 @@ export function buildBarPath(
   const zeroY = yScale(0);
 
   function buildBar(value: number | null, index: number): string {
-    if (value === null) return "";
+    if (value === null || value === 0) return "";
     const left = xScale(index) + (groupIndex - groupSize / 2) * barWidth;
     const height = Math.max(MIN_BAR_HEIGHT, Math.abs(yScale(value) - zeroY));
     const radius = Math.min(MAX_BAR_RADIUS, barWidth / 2, height);

@@ -41,7 +41,7 @@ export function Button({
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
       onPress={() => onPress()}
-      style={tw`min-h-13 flex-row items-center justify-center gap-2 rounded-control px-3 py-2 ${background}`}
+      style={tw`min-h-13 flex-row items-center justify-center gap-1.5 rounded-control px-2 py-2 ${background}`}
     >
       {isBusy && <ActivityIndicator aria-hidden color={palette[color]} />}
       {icon && !isBusy && <Icon name={icon} color={color} size={18} />}

@@ -6,21 +6,14 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Banner } from "./Banner";
 import { Button, type ButtonProps } from "./Button";
 import { ButtonRow } from "./ButtonRow";
-import type { IconName } from "./Icon";
-import { IconTile } from "./IconTile";
+import { MessageBlock, type MessageBlockProps } from "./MessageBlock";
 import { ModalLayer } from "./ModalLayer";
-import { Text } from "./Text";
 import { useAnimatedNumber } from "../../hooks/useAnimatedNumber";
-import type { ColorName } from "../../theme/palettes";
 import { useTheme } from "../../theme/ThemeProvider";
 
 const ENTRY_SCALE = 0.94;
 
-interface DialogProps {
-  icon: IconName;
-  iconColor?: ColorName;
-  title: string;
-  message: string;
+interface DialogProps extends MessageBlockProps {
   confirmButton: ButtonProps;
   cancelLabel?: string;
   onCancel(): void;
@@ -30,22 +23,19 @@ interface DialogProps {
 
 /** A confirmation, open while it is mounted. It cannot be cancelled while `confirmButton` is busy. */
 export function Dialog({
-  icon,
-  iconColor,
-  title,
-  message,
   confirmButton,
   cancelLabel = "Cancel",
   onCancel,
   errorMessage,
   children,
+  ...messageProps
 }: DialogProps): ReactElement {
   const { tw } = useTheme();
   const insets = useSafeAreaInsets();
   const scale = useAnimatedNumber(1, ENTRY_SCALE);
   const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
   return (
-    <ModalLayer label={title} onClose={() => !confirmButton.isBusy && onCancel()}>
+    <ModalLayer label={messageProps.title} onClose={() => !confirmButton.isBusy && onCancel()}>
       <Animated.View
         style={[
           tw`m-auto max-h-[96%] w-[90%] max-w-100 shrink rounded-sheet border border-inputBorder bg-surface`,
@@ -53,15 +43,7 @@ export function Dialog({
         ]}
       >
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={tw`gap-3 px-4 pt-5`}>
-          <View style={tw`items-center gap-2`}>
-            <IconTile icon={icon} color={iconColor} size="large" />
-            <Text role="heading" variant="title" style={tw`mt-1 text-center`}>
-              {title}
-            </Text>
-            <Text color="secondary" style={tw`text-center`}>
-              {message}
-            </Text>
-          </View>
+          <MessageBlock {...messageProps} />
           {children}
         </ScrollView>
         <View style={tw`gap-2 p-4`}>

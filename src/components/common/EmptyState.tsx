@@ -2,43 +2,21 @@ import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 
 import { Button, type ButtonProps } from "./Button";
-import type { IconName } from "./Icon";
-import { IconTile } from "./IconTile";
-import { Text } from "./Text";
-import type { ColorName } from "../../theme/palettes";
+import { MessageBlock, type MessageBlockProps } from "./MessageBlock";
 import { useTheme } from "../../theme/ThemeProvider";
 
-export interface EmptyStateProps {
-  icon: IconName;
-  iconColor?: ColorName;
-  title: string;
-  message: string;
+export interface EmptyStateProps extends MessageBlockProps {
   action?: ButtonProps;
   /** Shown between the message and the action. */
   children?: ReactNode;
 }
 
 /** Centres itself in the space that its parent leaves. */
-export function EmptyState({
-  icon,
-  iconColor,
-  title,
-  message,
-  action,
-  children,
-}: EmptyStateProps): ReactElement {
+export function EmptyState({ action, children, ...messageProps }: EmptyStateProps): ReactElement {
   const { tw } = useTheme();
   return (
     <View style={tw`w-full max-w-90 grow justify-center gap-5 self-center px-3 py-6`}>
-      <View style={tw`items-center gap-2`}>
-        <IconTile icon={icon} color={iconColor} size="large" />
-        <Text role="heading" variant="title" style={tw`mt-2 text-center`}>
-          {title}
-        </Text>
-        <Text color="secondary" style={tw`text-center`}>
-          {message}
-        </Text>
-      </View>
+      <MessageBlock {...messageProps} />
       {children}
       {action && <Button {...action} />}
     </View>

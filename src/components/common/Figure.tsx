@@ -21,13 +21,13 @@ export const Figure = memo(function Figure({
   ...textProps
 }: FigureProps): ReactElement {
   const { tw } = useTheme();
-  const fontSize = useFittedFontSize(children, TYPE_SCALE[variant].fontSize, insetWidth);
+  const fontSize = useFittedFontSize(children, variant, insetWidth);
   const lineHeight = TYPE_SCALE[variant].lineHeight - LINE_HEIGHT_TOLERANCE;
   return (
     <Text
       variant={variant}
       numberOfLines={1}
-      // Covers a large system font scale, which the fitted size does not account for.
+      // Covers a container that is narrower than `insetWidth` implies.
       adjustsFontSizeToFit
       style={[tw`max-w-full`, TABULAR_NUMERALS, { fontSize, lineHeight }, style]}
       {...textProps}

@@ -3,8 +3,8 @@ import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { CaptionedTitle } from "./CaptionedTitle";
 import { IconButton } from "./IconButton";
-import { Text } from "./Text";
 import { useTheme } from "../../theme/ThemeProvider";
 
 interface HeaderProps {
@@ -23,16 +23,7 @@ export function Header({ title, subtitle, accessory }: HeaderProps): ReactElemen
       <View style={tw`min-h-14 flex-row items-center gap-1 py-1.5 pl-2 pr-4`}>
         <IconButton icon="arrow-back" label="Back" onPress={navigation.goBack} />
         <View style={tw`flex-1 flex-row flex-wrap items-center justify-between gap-x-2`}>
-          <View style={tw`max-w-full`}>
-            <Text role="heading" variant="title">
-              {title}
-            </Text>
-            {subtitle !== undefined && (
-              <Text variant="caption" color="muted">
-                {subtitle}
-              </Text>
-            )}
-          </View>
+          <CaptionedTitle role="heading" variant="title" title={title} caption={subtitle} />
           {accessory}
         </View>
       </View>

@@ -1,13 +1,19 @@
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 
+import { CaptionedTitle } from "./CaptionedTitle";
 import { Figure } from "./Figure";
 import { Icon, type IconName } from "./Icon";
 import { IconTile } from "./IconTile";
-import { Text } from "./Text";
 import { Touchable } from "./Touchable";
+import { CARD_INSET_WIDTH } from "../../theme/layout";
 import type { ColorName } from "../../theme/palettes";
 import { useTheme } from "../../theme/ThemeProvider";
+
+// Each width includes the gap beside it.
+const ICON_WIDTH = 50;
+const ACCESSORY_WIDTH = 56;
+const CHEVRON_WIDTH = 28;
 
 export interface ListRowProps {
   title: string;
@@ -38,22 +44,22 @@ export function ListRow({
   isDisabled,
 }: ListRowProps): ReactElement {
   const { tw } = useTheme();
+  const insetWidth =
+    CARD_INSET_WIDTH +
+    (icon ? ICON_WIDTH : 0) +
+    (accessory ? ACCESSORY_WIDTH : 0) +
+    (onPress ? CHEVRON_WIDTH : 0);
   const content = (
     <View style={tw`min-h-12.5 flex-row items-center gap-3 py-2.5`}>
       {icon && <IconTile icon={icon} color={iconColor} />}
       <View style={tw`flex-1 flex-row flex-wrap items-center justify-between gap-x-3`}>
-        <View style={tw`max-w-full`}>
-          <Text variant="strong" color={titleColor}>
-            {title}
-          </Text>
-          {subtitle !== undefined && (
-            <Text variant="caption" color="muted">
-              {subtitle}
-            </Text>
-          )}
-        </View>
+        <CaptionedTitle color={titleColor} title={title} caption={subtitle} />
         {value !== undefined && (
-          <Figure variant={valueColor === "muted" ? "body" : "value"} color={valueColor}>
+          <Figure
+            insetWidth={insetWidth}
+            variant={valueColor === "muted" ? "body" : "value"}
+            color={valueColor}
+          >
             {value}
           </Figure>
         )}

@@ -14,7 +14,7 @@ import { TextInput } from "./TextInput";
 import { useFittedFontSize } from "./useFittedFontSize";
 import { CARD_INSET_WIDTH } from "../../theme/layout";
 import { useTheme } from "../../theme/ThemeProvider";
-import { TABULAR_NUMERALS, TYPE_SCALE } from "../../theme/typography";
+import { TABULAR_NUMERALS } from "../../theme/typography";
 
 export interface NumberFieldProps {
   label: string;
@@ -54,7 +54,7 @@ export function NumberField({
   const ownRef = useRef<NativeTextInput>(null);
   const ref = inputRef ?? ownRef;
   const fullText = [prefix, text, suffix].join(" ");
-  const fontSize = useFittedFontSize(fullText, TYPE_SCALE[variant].fontSize, insetWidth);
+  const fontSize = useFittedFontSize(fullText, variant, insetWidth);
   const borderColor = getFieldBorderColor(isFocused, isInvalid);
 
   function focusInput(): void {

@@ -36,7 +36,7 @@ export function RateFigure({
   const { formatPercent } = useNumberFormatter();
   const text = ratePct ? formatPercent(ratePct) : "—";
   const color = isNegativeRate(ratePct) ? "heroNegative" : "heroText";
-  const fontSize = useFittedFontSize(text, maxFontSize, insetWidth);
+  const fontSize = Math.min(maxFontSize, useFittedFontSize(text, "display", insetWidth));
   const lineHeight = Math.round(maxFontSize * LINE_HEIGHT_RATIO) - LINE_HEIGHT_TOLERANCE;
 
   const targetRate = ratePct?.toNumber() ?? 0;

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 
 import { Figure } from "./Figure";
 import { Text } from "./Text";
@@ -8,6 +8,8 @@ import { CARD_INSET_WIDTH } from "../../theme/layout";
 import type { ColorName } from "../../theme/palettes";
 import { useTheme } from "../../theme/ThemeProvider";
 import { TYPE_SCALE } from "../../theme/typography";
+
+const LABEL_TO_VALUE_WIDTH_RATIO = 0.66;
 
 export interface Stat {
   readonly label: string;
@@ -23,9 +25,11 @@ interface StatStripProps {
 /** Labelled figures side by side, or one on each line when they do not fit. */
 export function StatStrip({ stats, variant = "standard" }: StatStripProps): ReactElement {
   const { tw } = useTheme();
-  const fontSize = TYPE_SCALE.value.fontSize * useWindowDimensions().fontScale;
-  const allValues = stats.map(({ value }) => value).join(" ");
-  const isStacked = useFittedFontSize(allValues, fontSize, CARD_INSET_WIDTH) < fontSize;
+  const allValues = stats
+    .map(({ label, value }) => value.padEnd(label.length * LABEL_TO_VALUE_WIDTH_RATIO))
+    .join(" ");
+  const isStacked =
+    useFittedFontSize(allValues, "value", CARD_INSET_WIDTH) < TYPE_SCALE.value.fontSize;
   const isHero = variant === "hero";
 
   return (

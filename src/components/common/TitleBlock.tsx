@@ -4,7 +4,6 @@ import { View } from "react-native";
 import { Text } from "./Text";
 import { useFittedFontSize } from "./useFittedFontSize";
 import { useTheme } from "../../theme/ThemeProvider";
-import { TYPE_SCALE } from "../../theme/typography";
 
 interface TitleBlockProps {
   /** A pill or an icon tile above the title. */
@@ -20,7 +19,7 @@ export function TitleBlock({ badge, titleLines, message }: TitleBlockProps): Rea
     line.length > longest.length ? line : longest,
   );
   // Letters are narrower than the digits that the fit assumes, which leaves room for the gutters.
-  const fontSize = useFittedFontSize(longestLine, TYPE_SCALE.headline.fontSize, 0);
+  const fontSize = useFittedFontSize(longestLine, "headline", 0);
   return (
     <View style={tw`items-center gap-3.5 pb-2`}>
       {badge}

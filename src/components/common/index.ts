@@ -2,6 +2,7 @@ export * from "./AmountField";
 export * from "./Banner";
 export * from "./Button";
 export * from "./ButtonRow";
+export * from "./CaptionedTitle";
 export * from "./Card";
 export * from "./Chip";
 export * from "./ChoiceRow";

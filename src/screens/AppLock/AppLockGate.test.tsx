@@ -2,6 +2,7 @@ import { screen } from "@testing-library/react-native";
 
 import { AHEAD_MONTH, buildData, NOW } from "../../../test/support/builders";
 import {
+  isSwitchOn,
   mountApp,
   pressButtons,
   renderApp,
@@ -112,5 +113,5 @@ it.each([
 
   await setSwitch("App lock", isOn);
 
-  expect(screen.getByRole("switch", { name: "App lock" })).toHaveProp("value", expected);
+  expect(isSwitchOn("App lock")).toBe(expected);
 });

@@ -2,6 +2,7 @@ import { act, screen } from "@testing-library/react-native";
 
 import { AHEAD_MONTH, buildData } from "../../../test/support/builders";
 import {
+  isSwitchOn,
   pressButtons,
   pressControl,
   renderApp,
@@ -33,9 +34,9 @@ it("recomputes the date from a new allocation", async () => {
 });
 
 it("gives a new draft the new default target", async () => {
-  await pressButtons(/^Default target/, "60%", "Save", "Back", "Monthly Close");
+  await pressButtons(/^Default target/, "50%", "Save", "Back", "Monthly Close");
 
-  expect(screen.getByLabelText("Target")).toHaveDisplayValue("60");
+  expect(screen.getByLabelText("Target")).toHaveDisplayValue("50");
 });
 
 it("relabels amounts in a new currency", async () => {
@@ -89,7 +90,7 @@ describe("the reminder", () => {
 
     await setSwitch("Monthly reminder", true);
 
-    expect(screen.getByRole("switch", { name: "Monthly reminder" })).not.toBeChecked();
+    expect(isSwitchOn("Monthly reminder")).toBe(false);
     expect(screen.getByRole("button", { name: "Open settings" })).toBeOnTheScreen();
   });
 

@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from "react";
 
-import { ListRow } from "../../components/common";
+import { ListRow, Touchable } from "../../components/common";
 import type { LockedMonth } from "../../domain/month";
 import { useAmountFormatter, useNumberFormatter } from "../../formatting/FormatterProvider";
 import { useStackNavigation } from "../../navigation/routes";
@@ -22,13 +22,14 @@ export const LockedMonthRow = memo(function LockedMonthRow({
   const { formatPercent } = useNumberFormatter();
   const { year, month, ratePct, flexDelta } = lockedMonth;
   return (
-    <ListRow
-      icon="lock-closed-outline"
-      title={formatMonth(lockedMonth)}
-      subtitle={subtitle ?? `${formatSignedAmount(flexDelta)} vs target`}
-      value={formatPercent(ratePct)}
-      valueColor={getRateColor(ratePct)}
-      onPress={() => navigation.navigate("MonthDetail", { year, month })}
-    />
+    <Touchable onPress={() => navigation.navigate("MonthDetail", { year, month })}>
+      <ListRow
+        icon="lock-closed-outline"
+        title={formatMonth(lockedMonth)}
+        subtitle={subtitle ?? `${formatSignedAmount(flexDelta)} vs target`}
+        value={formatPercent(ratePct)}
+        valueColor={getRateColor(ratePct)}
+      />
+    </Touchable>
   );
 });

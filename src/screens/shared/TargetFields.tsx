@@ -5,7 +5,7 @@ import { Chip, NumberField } from "../../components/common";
 import type { AmountController } from "../../hooks/useAmountController";
 import { useTheme } from "../../theme/ThemeProvider";
 
-const PRESET_TARGETS_PCT = [20, 30, 40, 50, 60];
+const PRESET_TARGETS_PCT = [20, 30, 40, 50];
 
 export function TargetFields({ field }: { field: AmountController }): ReactElement {
   const { tw } = useTheme();

@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from "react";
-import { type LayoutChangeEvent, View } from "react-native";
+import { type LayoutChangeEvent, useWindowDimensions, View } from "react-native";
 
 import { useDraftFormContext } from "./DraftFormProvider";
 import { AmountField, Chip, FieldMessage, NumberField } from "../../../components/common";
@@ -13,6 +13,7 @@ import { formatMonthName } from "../../../utils/formatDate";
 const TARGET_BASE_WIDTH = 68;
 const TARGET_CHARACTER_WIDTH = 19;
 const FIELD_GAP = 12;
+const MAX_SIDE_BY_SIDE_FONT_SCALE = 1.2;
 
 interface DraftFieldsProps {
   lastMonth: LockedMonth | undefined;
@@ -32,6 +33,7 @@ export const DraftFields = memo(function DraftFields({
   const { formatAmount } = useAmountFormatter();
   const { decimalSeparator } = useNumberFormatter();
   const { income, target } = form;
+  const isStacked = useWindowDimensions().fontScale > MAX_SIDE_BY_SIDE_FONT_SCALE;
   const targetWidth = TARGET_BASE_WIDTH + TARGET_CHARACTER_WIDTH * (target.text.length > 2 ? 4 : 2);
   // On an untouched draft the missing income is a hint, not yet an error.
   const isUntouched = income.text === "" && income.errorMessage === undefined && !hasEntries;
@@ -45,8 +47,8 @@ export const DraftFields = memo(function DraftFields({
 
   return (
     <View style={tw`gap-1.5`} onLayout={onLayout}>
-      <View style={[tw`flex-row`, { gap: FIELD_GAP }]}>
-        <View style={tw`flex-1`}>
+      <View style={[!isStacked && tw`flex-row`, { gap: FIELD_GAP }]}>
+        <View style={!isStacked && tw`flex-1`}>
           <AmountField
             variant="figure"
             label="Take-home income"
@@ -54,12 +56,12 @@ export const DraftFields = memo(function DraftFields({
             amount={income.amount}
             hint={income.amount ? undefined : "After tax"}
             isInvalid={incomeError !== undefined}
-            insetWidth={CARD_INSET_WIDTH + FIELD_GAP + targetWidth}
+            insetWidth={CARD_INSET_WIDTH + (isStacked ? 0 : FIELD_GAP + targetWidth)}
             onChangeText={form.changeIncome}
             onFocusChange={changeFocus}
           />
         </View>
-        <View style={{ width: targetWidth }}>
+        <View style={!isStacked && { width: targetWidth }}>
           <NumberField
             variant="figure"
             label="Target"

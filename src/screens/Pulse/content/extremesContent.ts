@@ -39,7 +39,11 @@ export function buildBestAndWorst(input: InsightInput): InsightContent {
   }
 
   const series = [
-    createBars("Other months", "muted", (index) => index !== highestIndex && index !== lowestIndex),
+    createBars(
+      "Other months",
+      "inputBorder",
+      (index) => index !== highestIndex && index !== lowestIndex,
+    ),
     createBars("Best", "accent", (index) => index === highestIndex),
     createBars("Worst", "negative", (index) => index === lowestIndex),
   ];

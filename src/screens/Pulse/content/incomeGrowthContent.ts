@@ -1,9 +1,14 @@
-import { createCalendarAxis, type InsightContent, type InsightInput } from "./insightContent";
+import { type InsightContent, type InsightInput } from "./insightContent";
+import { createCategoryTicks } from "../../../components/charts/axisTicks";
 import { createSeries } from "../../../components/charts/createSeries";
 import { calculateIncomeGrowth } from "../../../domain/insights/incomeGrowth";
 import { getAmountSign } from "../../../domain/money";
 import { getSignColor } from "../../../theme/signColors";
-import { formatMonthRange, formatShortMonth } from "../../../utils/formatDate";
+import {
+  formatMonthRange,
+  formatShortMonth,
+  formatShortMonthName,
+} from "../../../utils/formatDate";
 
 const MAX_DISPLAYED_GROWTH_PCT = 999;
 const COMPARISONS = { [-1]: "lower than", 0: "about the same as", 1: "higher than" };
@@ -17,6 +22,9 @@ export function buildIncomeGrowth({
   const { earlierMonths, recentMonths, growthPct } = calculateIncomeGrowth(months);
   const roundedPct = growthPct.toDecimalPlaces(1);
   const sign = getAmountSign(roundedPct);
+  const pairLabels = recentMonths.map(({ month }, index) =>
+    [...new Set([earlierMonths[index].month, month])].map(formatShortMonthName).join(" · "),
+  );
   return {
     title: "Income growth",
     headline: roundedPct.greaterThan(MAX_DISPLAYED_GROWTH_PCT)
@@ -25,7 +33,7 @@ export function buildIncomeGrowth({
     headlineColor: getSignColor(roundedPct),
     sentence: `Income in ${formatMonthRange(recentMonths)} was ${COMPARISONS[sign]} in ${formatMonthRange(earlierMonths)}.`,
     chart: {
-      ...createCalendarAxis(recentMonths.map(({ month }) => month)),
+      createXTicks: (plotWidth) => createCategoryTicks(pairLabels, plotWidth),
       formatPointTitle: (index) =>
         `${formatShortMonth(earlierMonths[index])} and ${formatShortMonth(recentMonths[index])}`,
       formatAxisValue: formatCompactAmount,

@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from "react";
 import { View } from "react-native";
 
-import { Stepper, Text } from "../../../components/common";
+import { CaptionedTitle, Stepper } from "../../../components/common";
 import {
   INCOME_GROWTH_STEP_PCT,
   type Levers,
@@ -23,12 +23,7 @@ export const IncomeGrowthLever = memo(function IncomeGrowthLever({
   const { formatPercent } = useNumberFormatter();
   return (
     <View style={tw`flex-row flex-wrap items-center justify-between gap-2 py-3`}>
-      <View style={tw`max-w-full`}>
-        <Text variant="strong">Income growth</Text>
-        <Text variant="caption" color="muted">
-          A year, above inflation
-        </Text>
-      </View>
+      <CaptionedTitle title="Income growth" caption="A year, above inflation" />
       <Stepper
         label="income growth"
         value={incomeGrowthPct}
