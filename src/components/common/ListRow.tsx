@@ -14,6 +14,8 @@ import { useTheme } from "../../theme/ThemeProvider";
 const ICON_WIDTH = 50;
 const ACCESSORY_WIDTH = 56;
 const CHEVRON_WIDTH = 28;
+/** A row without controls can be inside a dialog. */
+const DIALOG_MARGIN_WIDTH = 42;
 
 export interface ListRowProps {
   title: string;
@@ -44,11 +46,9 @@ export function ListRow({
   isDisabled,
 }: ListRowProps): ReactElement {
   const { tw } = useTheme();
-  const insetWidth =
-    CARD_INSET_WIDTH +
-    (icon ? ICON_WIDTH : 0) +
-    (accessory ? ACCESSORY_WIDTH : 0) +
-    (onPress ? CHEVRON_WIDTH : 0);
+  const controlsWidth =
+    (icon ? ICON_WIDTH : 0) + (accessory ? ACCESSORY_WIDTH : 0) + (onPress ? CHEVRON_WIDTH : 0);
+  const insetWidth = CARD_INSET_WIDTH + Math.max(controlsWidth, DIALOG_MARGIN_WIDTH);
   const content = (
     <View style={tw`min-h-12.5 flex-row items-center gap-3 py-2.5`}>
       {icon && <IconTile icon={icon} color={iconColor} />}
