@@ -14,7 +14,7 @@ export function RateCardRow({ year, month }: YearMonth): ReactElement {
       <ListRow
         icon="share-outline"
         title="Rate Card"
-        subtitle="Share your rate, not your amounts"
+        subtitle="An image to share"
         accessory={!isPro && <ProPill />}
         onPress={() => requirePro(() => navigation.navigate("RateCard", { year, month }))}
       />
