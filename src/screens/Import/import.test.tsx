@@ -5,6 +5,7 @@ import {
   pressButtons,
   pressControl,
   renderApp,
+  setAppState,
   setPickedFile,
   setSwitch,
 } from "../../../test/support/renderApp";
@@ -58,6 +59,16 @@ describe("Import months", () => {
     await pressButtons("Import 1 month", "Import");
 
     expect(screen.getByLabelText("Income: $1.00")).toBeOnTheScreen();
+  });
+
+  it("updates the confirmation when the month ends during the preview", async () => {
+    const { services } = await chooseMonthsFile([], "Month,Income,Spending", "2027-01,4000,2000");
+    services.clock.getNow.mockReturnValue(new Date(2027, 1, 1));
+    await setAppState("active");
+
+    await pressButtons("Import 1 month");
+
+    expect(screen.getByText(/^This adds 1 locked month \(Jan 2027\)/)).toBeOnTheScreen();
   });
 
   it("names the month that is missing after the locked ones", async () => {

@@ -14,7 +14,7 @@ import {
 import { getMonthOrdinal } from "../../../domain/yearMonth";
 import { getSettings } from "../../../store/selectors";
 import type { StoreState } from "../../../store/state";
-import { useStore } from "../../../store/StoreContext";
+import { useStore, useStoreState } from "../../../store/StoreContext";
 import { formatCount } from "../../../utils/formatCount";
 import { formatMonth } from "../../../utils/formatDate";
 
@@ -54,7 +54,13 @@ export function MonthImportPreview({
 }: MonthImportPreviewProps): ReactElement {
   const store = useStore();
   // Read once, so that the finished import does not re-plan while the screen closes.
-  const [context] = useState(() => getImportContext(store.getState()));
+  const [initialContext] = useState(() => getImportContext(store.getState()));
+  // `importMonths` locks a month once it has ended, so the preview must follow the clock too.
+  const currentMonth = useStoreState((state) => state.currentMonth);
+  const context = useMemo(
+    () => ({ ...initialContext, currentMonth }),
+    [initialContext, currentMonth],
+  );
   const [options, setOptions] = useState(DEFAULT_OPTIONS);
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const plan = useMemo(
