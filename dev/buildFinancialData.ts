@@ -1,5 +1,6 @@
-import type { FinancialData, SettingsRecord } from "../src/database/financialData";
+import type { FinancialData } from "../src/database/financialData";
 import type { MonthRecord } from "../src/database/monthRecords";
+import type { SettingsRecord } from "../src/database/settingsRepository";
 import { addMonths, type YearMonth } from "../src/domain/yearMonth";
 
 export interface MonthSpec {

@@ -3,10 +3,7 @@ export type SqlValue = string | number | null;
 /** The part of expo-sqlite's `SQLiteDatabase` that the app uses. */
 export interface DatabaseConnection {
   execAsync(sql: string): Promise<void>;
-  runAsync(
-    sql: string,
-    parameters: SqlValue[],
-  ): Promise<{ lastInsertRowId: number; changes: number }>;
+  runAsync(sql: string, parameters: SqlValue[]): Promise<{ lastInsertRowId: number }>;
   getAllAsync<Row>(sql: string, parameters: SqlValue[]): Promise<Row[]>;
   closeAsync(): Promise<void>;
 }

@@ -1,19 +1,13 @@
 import type { DatabaseConnection } from "./connection";
-import { fromHundredths } from "./hundredths";
 import { insertRows } from "./insertRows";
 import { insertMonthRecords, type MonthRecord, selectMonthRecords } from "./monthRecords";
 import { FINANCIAL_TABLES, recreateTables } from "./recreateTables";
-import { upsertSettings } from "./settingsRepository";
-import type { Allocation, InsightMode } from "../domain/settings";
-
-export interface SettingsRecord {
-  currency: string;
-  defaultTargetPctHundredths: number;
-  insightMode: InsightMode;
-  allocation: Allocation;
-  withdrawalRatePctHundredths: number;
-  createdAt: string;
-}
+import {
+  fromSettingsRecord,
+  selectSettingsRecords,
+  type SettingsRecord,
+  upsertSettings,
+} from "./settingsRepository";
 
 export interface SnapshotRecord {
   amountHundredths: number;
@@ -28,13 +22,7 @@ export interface FinancialData {
 }
 
 export async function selectFinancialData(connection: DatabaseConnection): Promise<FinancialData> {
-  const [settings] = await connection.getAllAsync<SettingsRecord>(
-    `SELECT currency, default_target_pct_hundredths AS defaultTargetPctHundredths,
-       insight_mode AS insightMode, allocation,
-       withdrawal_rate_pct_hundredths AS withdrawalRatePctHundredths, created_at AS createdAt
-     FROM settings`,
-    [],
-  );
+  const [settings] = await selectSettingsRecords(connection);
   const snapshots = await connection.getAllAsync<SnapshotRecord>(
     `SELECT amount_hundredths AS amountHundredths, recorded_at AS recordedAt
      FROM net_worth_snapshot ORDER BY id`,
@@ -49,11 +37,7 @@ export async function replaceFinancialData(
   { settings, snapshots, months }: FinancialData,
 ): Promise<void> {
   await recreateTables(connection, FINANCIAL_TABLES);
-  await upsertSettings(connection, {
-    ...settings,
-    defaultTargetPct: fromHundredths(settings.defaultTargetPctHundredths),
-    withdrawalRatePct: fromHundredths(settings.withdrawalRatePctHundredths),
-  });
+  await upsertSettings(connection, fromSettingsRecord(settings));
   await insertRows(
     connection,
     "net_worth_snapshot",

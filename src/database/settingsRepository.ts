@@ -2,27 +2,42 @@ import type { DatabaseConnection } from "./connection";
 import { fromHundredths, toHundredths } from "./hundredths";
 import type { Allocation, InsightMode, Settings } from "../domain/settings";
 
-interface SettingsRow {
+export interface SettingsRecord {
   currency: string;
-  default_target_pct_hundredths: number;
-  insight_mode: InsightMode;
+  defaultTargetPctHundredths: number;
+  insightMode: InsightMode;
   allocation: Allocation;
-  withdrawal_rate_pct_hundredths: number;
-  created_at: string;
+  withdrawalRatePctHundredths: number;
+  createdAt: string;
+}
+
+export function fromSettingsRecord({
+  defaultTargetPctHundredths,
+  withdrawalRatePctHundredths,
+  ...fields
+}: SettingsRecord): Settings {
+  return {
+    ...fields,
+    defaultTargetPct: fromHundredths(defaultTargetPctHundredths),
+    withdrawalRatePct: fromHundredths(withdrawalRatePctHundredths),
+  };
+}
+
+/** Returns one record, or none before onboarding. */
+export function selectSettingsRecords(connection: DatabaseConnection): Promise<SettingsRecord[]> {
+  return connection.getAllAsync<SettingsRecord>(
+    `SELECT currency, default_target_pct_hundredths AS defaultTargetPctHundredths,
+       insight_mode AS insightMode, allocation,
+       withdrawal_rate_pct_hundredths AS withdrawalRatePctHundredths, created_at AS createdAt
+     FROM settings`,
+    [],
+  );
 }
 
 /** Returns null before onboarding. */
 export async function selectSettings(connection: DatabaseConnection): Promise<Settings | null> {
-  const [row] = await connection.getAllAsync<SettingsRow | undefined>("SELECT * FROM settings", []);
-  if (!row) return null;
-  return {
-    currency: row.currency,
-    defaultTargetPct: fromHundredths(row.default_target_pct_hundredths),
-    insightMode: row.insight_mode,
-    allocation: row.allocation,
-    withdrawalRatePct: fromHundredths(row.withdrawal_rate_pct_hundredths),
-    createdAt: row.created_at,
-  };
+  const record = (await selectSettingsRecords(connection)).at(0);
+  return record ? fromSettingsRecord(record) : null;
 }
 
 export async function upsertSettings(

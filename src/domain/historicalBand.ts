@@ -1,4 +1,4 @@
-import { FIRST_MARKET_YEAR, getMarketYears, LAST_COMPLETE_MARKET_YEAR } from "./marketHistory";
+import { countMarketPeriods, getMarketYears } from "./marketHistory";
 import { getPercentile } from "./percentile";
 import type { ProjectionInput } from "./projection";
 import { TRAJECTORY_YEAR_COUNT } from "./scenario";
@@ -13,7 +13,7 @@ export interface HistoricalBand {
 /** Returns yearly percentiles of the balance, over the Januaries with 30 years of data after them. */
 export function calculateHistoricalBand(input: ProjectionInput): HistoricalBand {
   const marketYears = getMarketYears(STOCK_SHARE_PCT[input.allocation]);
-  const pathCount = LAST_COMPLETE_MARKET_YEAR - FIRST_MARKET_YEAR - TRAJECTORY_YEAR_COUNT + 2;
+  const pathCount = countMarketPeriods(TRAJECTORY_YEAR_COUNT);
   const netWorth = input.netWorth.toNumber();
   const balances = new Float64Array(pathCount).fill(netWorth);
   const band = { p10Balances: [netWorth], p90Balances: [netWorth] };

@@ -1,7 +1,7 @@
 import { MONTHS_PER_YEAR } from "./yearMonth";
 
 export const FIRST_MARKET_YEAR = 1871;
-export const LAST_COMPLETE_MARKET_YEAR = 2025;
+const LAST_COMPLETE_MARKET_YEAR = 2025;
 
 const MILLIONTHS_PER_UNIT = 1_000_000;
 
@@ -65,4 +65,13 @@ function buildMarketYears(stockSharePct: number): MarketYear[] {
 export function getMarketYears(stockSharePct: number): readonly MarketYear[] {
   marketYearsByStockShare[stockSharePct] ??= buildMarketYears(stockSharePct);
   return marketYearsByStockShare[stockSharePct];
+}
+
+/** Counts the Januaries that start a period of `yearCount` years within `firstYear` to `lastYear`. */
+export function countMarketPeriods(
+  yearCount: number,
+  firstYear: number = FIRST_MARKET_YEAR,
+  lastYear: number = LAST_COMPLETE_MARKET_YEAR,
+): number {
+  return lastYear - firstYear - yearCount + 2;
 }

@@ -1,7 +1,7 @@
 import {
   calculateMarketGrowthFactors,
+  countMarketPeriods,
   FIRST_MARKET_YEAR,
-  LAST_COMPLETE_MARKET_YEAR,
 } from "./marketHistory";
 import { MONTHS_PER_YEAR } from "./yearMonth";
 
@@ -25,11 +25,11 @@ export function calculateWithdrawalSurvival({
   withdrawalRatePct,
   yearCount,
   firstYear = FIRST_MARKET_YEAR,
-  lastYear = LAST_COMPLETE_MARKET_YEAR,
+  lastYear,
 }: SurvivalInput): WithdrawalSurvival {
   const growthFactors = calculateMarketGrowthFactors(stockSharePct);
   const monthlyWithdrawal = withdrawalRatePct / 100 / MONTHS_PER_YEAR;
-  const pathCount = lastYear - firstYear - yearCount + 2;
+  const pathCount = countMarketPeriods(yearCount, firstYear, lastYear);
   let survivorCount = 0;
 
   for (let startYear = firstYear; startYear < firstYear + pathCount; startYear += 1) {

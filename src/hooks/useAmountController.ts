@@ -35,29 +35,25 @@ export function useAmountController<Values extends FieldValues>({
 }: AmountControllerOptions<Values>): AmountController {
   const { decimalSeparator } = useNumberFormatter();
 
-  function validateText(text: string): ValidationMessage {
-    if (text.trim() === "") return emptyMessage;
+  function parseText(text: string): Pick<AmountController, "amount" | "validationMessage"> {
+    if (text.trim() === "") return { amount: null, validationMessage: emptyMessage };
     const amount = parseAmount(text, decimalSeparator);
-    return amount
+    const validationMessage = amount
       ? validateAmount(amount)
       : `Enter a number with up to two decimals, like 12${decimalSeparator}50.`;
-  }
-
-  function readAmount(text: string): Decimal | null {
-    return validateText(text) === null ? parseAmount(text, decimalSeparator) : null;
+    return { amount: validationMessage === null ? amount : null, validationMessage };
   }
 
   const { field, fieldState } = useController({
     control,
     name,
-    rules: { validate: (text: string) => validateText(text) ?? true },
+    rules: { validate: (text: string) => parseText(text).validationMessage ?? true },
   });
   return {
     text: field.value,
-    amount: readAmount(field.value),
-    validationMessage: validateText(field.value),
+    ...parseText(field.value),
     errorMessage: fieldState.error?.message,
     setText: field.onChange,
-    readAmount,
+    readAmount: (text) => parseText(text).amount,
   };
 }

@@ -20,7 +20,7 @@ export async function createTestDatabase() {
       checkWrite(sql);
       database.run(sql, parameters);
       const [[lastInsertRowId]] = database.exec("SELECT last_insert_rowid()")[0].values;
-      return { lastInsertRowId, changes: database.getRowsModified() };
+      return { lastInsertRowId };
     },
     async getAllAsync(sql, parameters = []) {
       const statement = database.prepare(sql, parameters);

@@ -33,13 +33,9 @@ export function ScenarioExplorer({ basis }: { basis: ForecastBasis }): ReactElem
   );
 
   const baseline = useMemo(() => calculateScenario(basis, getBaselineLevers(basis)), [basis]);
-  const scenario = useMemo(
-    () =>
-      changedLevers
-        ? calculateScenario(basis, { ...getBaselineLevers(basis), ...changedLevers })
-        : baseline,
-    [basis, baseline, changedLevers],
-  );
+  const scenario = changedLevers
+    ? calculateScenario(basis, { ...getBaselineLevers(basis), ...changedLevers })
+    : baseline;
 
   return (
     <Screen header={<TrajectoryHeader onReset={resetLevers} />}>
